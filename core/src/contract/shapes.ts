@@ -1,0 +1,131 @@
+export const CAR_SIZES = [5, 7] as const;
+export const GENDERS = ['female', 'male', 'other', 'prefer_not_to_say'] as const;
+export const ROLES = ['passenger', 'driver'] as const;
+export const SEGMENTS = ['created', 'joined', 'left', 'history'] as const;
+
+export type CarSize = (typeof CAR_SIZES)[number];
+export type Gender = (typeof GENDERS)[number];
+export type Role = (typeof ROLES)[number];
+export type Segment = (typeof SEGMENTS)[number];
+
+export type RideStatus =
+  'open' | 'full' | 'driver_assigned' | 'in_progress' | 'completed' | 'cancelled';
+export type ViewerRole = 'creator' | 'joined' | 'left' | 'removed' | 'driver' | 'none';
+
+export interface Point {
+  lat: number;
+  lon: number;
+}
+
+export interface Place extends Point {
+  label: string;
+  sourceId: string;
+}
+
+export interface Contact {
+  phone: string;
+  whatsapp: boolean;
+}
+
+export interface Vehicle {
+  make: string;
+  plate: string;
+  seats: CarSize;
+}
+
+export interface Profile extends Contact {
+  name: string;
+  gender: Gender;
+  role: Role;
+  vehicle: Vehicle | null;
+  pushEnabled: boolean;
+}
+
+export interface User {
+  id: string;
+  email: string;
+  createdAt: string;
+  profile: Profile | null;
+}
+
+export interface SignIn {
+  token: string;
+  user: User;
+}
+
+export interface PasskeySummary {
+  id: string;
+  createdAt: string;
+}
+
+/** The part of a ride that its creator writes and may edit. */
+export interface RidePlan {
+  pickup: Place;
+  destination: Place;
+  departAt: string;
+  carSize: CarSize;
+  needsDriver: boolean;
+  girlsOnly: boolean;
+  note: string;
+}
+
+export interface NewRide extends RidePlan {
+  id?: string;
+  partySize: number;
+}
+
+export interface Member {
+  userId: string;
+  name: string;
+  partySize: number;
+  isCreator: boolean;
+  contact: Contact | null;
+}
+
+export interface Driver {
+  userId: string;
+  name: string;
+  contact: Contact | null;
+  vehicle: { make: string; plate: string | null; seats: CarSize };
+}
+
+/** A ride as one person may see it. */
+export interface Ride extends RidePlan {
+  id: string;
+  status: RideStatus;
+  capacity: number;
+  seatsTaken: number;
+  members: Member[];
+  /** People who left and could join again. Only the creator gets them. */
+  leavers: { userId: string; name: string }[];
+  othersEverJoined: boolean;
+  driver: Driver | null;
+  viewer: ViewerRole;
+  createdAt: string;
+  updatedAt: string;
+}
+
+export interface Closeness {
+  destinationMeters: number;
+  pickupMeters: number;
+  minutesApart: number;
+}
+
+export type Match = Ride & Closeness;
+
+export interface Matches {
+  rides: Match[];
+  withDriver: Match[];
+}
+
+export interface SearchQuery<End extends Point = Point> {
+  pickup: End;
+  destination: End;
+  time: string;
+  seats: number;
+}
+
+export interface Page {
+  rides: Ride[];
+  nextCursor: string | null;
+}

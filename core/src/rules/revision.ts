@@ -1,0 +1,15 @@
+import { isoAt } from './limits';
+import { joinedMembers, type RideRecord } from './record';
+import { waitingStatus } from './seats';
+import { hasEnded, isWaiting } from './status';
+
+export type Revision = Partial<Omit<RideRecord, 'seatsTaken' | 'updatedAt' | 'endedAt'>>;
+
+/** Every change goes through here, so the seat count and status are derived and never adjusted. */
+export function revise(ride: RideRecord, revision: Revision, now: number): RideRecord {
+  const next = { ...ride, ...revision, updatedAt: isoAt(now) };
+  next.seatsTaken = joinedMembers(next).reduce((sum, member) => sum + member.partySize, 0);
+  if (isWaiting(next.status)) next.status = waitingStatus(next, next.driver !== null);
+  if (hasEnded(next.status)) next.endedAt ??= next.updatedAt;
+  return next;
+}
