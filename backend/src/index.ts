@@ -1,0 +1,37 @@
+import { createLogger } from './lib/logger';
+import { createSmtpMailer } from './lib/mailer';
+import { readSettings, serverSettings } from './lib/settings';
+import { onShutdown } from './lib/shutdown';
+import { createEmailGateway } from './push/emailGateway';
+import { createPostgresLink } from './realtime/postgresLink';
+import { createPostgresStore } from './repositories/postgresStore';
+import { startServer } from './server';
+
+const settings = readSettings(serverSettings);
+const logger = createLogger(settings.LOG_LEVEL);
+const store = createPostgresStore(settings.DATABASE_URL, logger);
+const mailer = createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM);
+
+const server = await startServer({
+  store,
+  mailer,
+  logger,
+  clock: Date.now,
+  pushGateway: createEmailGateway(store, mailer),
+  clusterLink: createPostgresLink(settings.DATABASE_URL, logger),
+  config: {
+    port: settings.PORT,
+    host: settings.HOST,
+    publicUrl: settings.PUBLIC_URL,
+    browserOrigins: [],
+    authSecret: settings.AUTH_SECRET,
+    trustedProxies: settings.TRUST_PROXY,
+    requestsPerMinute: settings.RATE_LIMIT_PER_MINUTE,
+    joinsPerDay: settings.JOINS_PER_DAY,
+    appleAppIds: settings.APPLE_APP_ID ? [settings.APPLE_APP_ID] : [],
+    androidPackage: settings.ANDROID_PACKAGE,
+    androidCertificates: settings.ANDROID_CERT_SHA256?.match(/[0-9A-F:]+/g) ?? [],
+  },
+});
+logger.info({ port: server.port }, 'listening');
+onShutdown(server.stop);

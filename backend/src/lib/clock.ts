@@ -1,0 +1,2 @@
+/** Gives the time, in milliseconds since the epoch. */
+export type Clock = () => number;

@@ -1,0 +1,46 @@
+import { codeRequestSchema, codeVerifySchema, parse } from '@seatfolk/core';
+import type { Express } from 'express';
+import { sessionOf, type Gates } from '../middleware/gates';
+import type { Context } from '../services/context';
+import { mailCode, redeemCode } from '../services/emailCodes';
+import {
+  addPasskey,
+  optionsToAddPasskey,
+  optionsToSignIn,
+  signInWithPasskey,
+} from '../services/passkeys';
+import { endSession } from '../services/sessions';
+
+export function addAuthRoutes(app: Express, { anyone, signedIn }: Gates, context: Context): void {
+  app.post('/auth/code/request', ...anyone, async (request, response) => {
+    await mailCode(context, parse(codeRequestSchema, request.body).email);
+    response.sendStatus(204);
+  });
+
+  app.post('/auth/code/verify', ...anyone, async (request, response) => {
+    const { email, code } = parse(codeVerifySchema, request.body);
+    response.json(await redeemCode(context, email, code));
+  });
+
+  app.post('/auth/passkey/register/options', ...signedIn, async (_request, response) => {
+    response.json(await optionsToAddPasskey(context, sessionOf(response).user));
+  });
+
+  app.post('/auth/passkey/register/verify', ...signedIn, async (request, response) => {
+    await addPasskey(context, sessionOf(response).user.id, request.body);
+    response.sendStatus(204);
+  });
+
+  app.post('/auth/passkey/assert/options', ...anyone, async (_request, response) => {
+    response.json(await optionsToSignIn(context));
+  });
+
+  app.post('/auth/passkey/assert/verify', ...anyone, async (request, response) => {
+    response.json(await signInWithPasskey(context, request.body));
+  });
+
+  app.post('/auth/sign-out', ...signedIn, async (_request, response) => {
+    await endSession(context, sessionOf(response));
+    response.sendStatus(204);
+  });
+}
