@@ -1,0 +1,46 @@
+const BEYOND_ASCII = /[^ -~]/;
+const ACCENTS = /[\u0300-\u036f]/g;
+const APOSTROPHES = /['`‘’ʻʼ]/g;
+const ASCII_WORDS = /[a-z]+|\d+/g;
+const ANY_WORDS = /[\p{L}\p{M}]+|\p{N}+/gu;
+
+/** Letters that Unicode does not split into a base and an accent. */
+const PLAIN_LETTERS: Record<string, string> = { ß: 'ss', æ: 'ae', ø: 'o', đ: 'd', ł: 'l', ı: 'i' };
+
+function split(text: string): string[] {
+  const lower = text.toLowerCase().replace(APOSTROPHES, '');
+  // Most names are ASCII, and normalising is slow on Hermes.
+  if (!BEYOND_ASCII.test(lower)) return lower.match(ASCII_WORDS) ?? [];
+  const plain = lower
+    .normalize('NFKD')
+    .replace(ACCENTS, '')
+    .replace(/[ßæøđłı]/g, (letter) => PLAIN_LETTERS[letter] ?? letter);
+  return plain.match(ANY_WORDS) ?? [];
+}
+
+/** Lower-case words without accents or punctuation. Initials close up: "M. G. Road" is mg, road. */
+export function wordsOf(text: string): string[] {
+  const words: string[] = [];
+  let afterInitial = false;
+  for (const word of split(text)) {
+    const isInitial = word.length === 1 && word >= 'a' && word <= 'z';
+    words.push(isInitial && afterInitial ? `${words.pop()}${word}` : word);
+    afterInitial = isInitial;
+  }
+  return words;
+}
+
+/** The word with each pair of neighbouring letters swapped in turn. */
+export function swappedSpellings(word: string): string[] {
+  return Array.from(
+    { length: word.length - 1 },
+    (_, at) => word.slice(0, at) + word.charAt(at + 1) + word.charAt(at) + word.slice(at + 2),
+  );
+}
+
+/** The words with each space closed in turn, since "indira nagar" is also Indiranagar. */
+export function closedUpReadings(words: string[]): string[][] {
+  return words
+    .slice(1)
+    .map((word, at) => [...words.slice(0, at), `${words[at]}${word}`, ...words.slice(at + 2)]);
+}

@@ -1,0 +1,33 @@
+import { createRequire } from 'node:module';
+
+import type { Point } from '@seatfolk/core';
+import type { Country } from 'world-countries';
+
+// The package's ES module imports JSON in a way that Node refuses; its CommonJS entry loads.
+const countries: Country[] = createRequire(import.meta.url)('world-countries');
+
+const KM_PER_DEGREE = 111;
+/** Countries are not squares, so they reach farther than the root of their area. */
+const SPREAD = 1.7;
+const SPAN_DEGREES = { least: 0.2, most: 60 };
+
+const NAMES = new Map(countries.map((country) => [country.cca2, country.name.common]));
+
+export function countryName(code: string): string {
+  return NAMES.get(code) ?? code;
+}
+
+function spanOf(squareKm: number): number {
+  const degrees = (SPREAD * Math.sqrt(Math.max(0, squareKm))) / KM_PER_DEGREE;
+  return Math.min(SPAN_DEGREES.most, Math.max(SPAN_DEGREES.least, degrees));
+}
+
+export function readCountryViews(): (Point & { code: string; span: number })[] {
+  const rounded = (degrees: number): number => Number(degrees.toFixed(2));
+  return countries.map(({ cca2, latlng: [lat, lon], area }) => ({
+    code: cca2,
+    lat: rounded(lat),
+    lon: rounded(lon),
+    span: rounded(spanOf(area)),
+  }));
+}
