@@ -1,4 +1,4 @@
-import type { Closeness, Point, SearchQuery } from '../contract/shapes';
+import type { Closeness, Point, RidePlan, SearchQuery } from '../contract/shapes';
 import { metersBetween } from './geo';
 import { MINUTE, TIMING } from './limits';
 import { whyNot } from './permissions';
@@ -17,12 +17,20 @@ export interface MatchedRecord extends Closeness {
   ride: RideRecord;
 }
 
-export function closenessOf(ride: RideRecord, query: SearchQuery): Closeness {
+export function closenessOf(ride: RidePlan, query: SearchQuery): Closeness {
   return {
     destinationMeters: metersBetween(query.destination, ride.destination),
     pickupMeters: metersBetween(query.pickup, ride.pickup),
     minutesApart: Math.abs(Date.parse(ride.departAt) - Date.parse(query.time)) / MINUTE,
   };
+}
+
+export function isCloseEnough(closeness: Closeness): boolean {
+  return (
+    closeness.destinationMeters <= MATCH.destinationMeters &&
+    closeness.pickupMeters <= MATCH.pickupMeters &&
+    closeness.minutesApart <= MATCH.minutesApart
+  );
 }
 
 function mayAct(action: 'join' | 'accept', ride: RideRecord, actor: Actor, now: number): boolean {
@@ -36,11 +44,8 @@ export function isMatch(
   searcher: Actor,
   now: number,
 ): boolean {
-  const closeness = closenessOf(ride, query);
   return (
-    closeness.destinationMeters <= MATCH.destinationMeters &&
-    closeness.pickupMeters <= MATCH.pickupMeters &&
-    closeness.minutesApart <= MATCH.minutesApart &&
+    isCloseEnough(closenessOf(ride, query)) &&
     Date.parse(ride.departAt) > now &&
     freeSeats(ride) >= query.seats &&
     mayAct('join', ride, searcher, now)
