@@ -5,6 +5,7 @@ export const colors = {
   chip: '#2A2A2C',
   hairline: '#2A2A2C',
   outline: '#707074',
+  tyre: '#3A3A3C',
   scrim: 'rgba(0, 0, 0, 0.65)',
 
   text: '#FFFFFF',

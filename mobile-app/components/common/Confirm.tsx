@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { Button, type ButtonProps } from './Button';
+import { Failure } from './Notice';
+import { Sheet } from './Sheet';
+import { Text } from './Text';
+
+export interface Question {
+  title: string;
+  message: string;
+  yes: string;
+  no: string;
+  kind: ButtonProps['kind'];
+}
+
+interface Props extends Question {
+  busy?: boolean;
+  disabled?: boolean;
+  error?: unknown;
+  children?: ReactNode;
+  onYes(): void;
+  onClose(): void;
+}
+
+export function Confirm({
+  title,
+  message,
+  yes,
+  no,
+  kind,
+  busy,
+  disabled,
+  error,
+  children,
+  onYes,
+  onClose,
+}: Props): ReactNode {
+  const buttons = (
+    <>
+      <Button label={yes} kind={kind} busy={busy} disabled={disabled} onPress={onYes} />
+      <Button label={no} kind="secondary" onPress={onClose} />
+    </>
+  );
+  return (
+    <Sheet title={title} buttons={buttons} onClose={onClose}>
+      <Text color="textSoft">{message}</Text>
+      <Failure error={error} />
+      {children}
+    </Sheet>
+  );
+}

@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator } from 'react-native';
+import { layout } from '../../design-system/layout';
+import { colors } from '../../design-system/tokens';
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
+
+interface Props {
+  icon: IconName;
+  label: string;
+  color?: keyof typeof colors;
+  size?: number;
+  busy?: boolean;
+  onPress(): void;
+}
+
+export function IconButton({
+  icon,
+  label,
+  color = 'text',
+  size = 22,
+  busy,
+  onPress,
+}: Props): ReactNode {
+  return (
+    <Touchable aria-label={label} disabled={busy} onPress={() => onPress()} style={layout.centred}>
+      {busy ? (
+        <ActivityIndicator aria-hidden color={colors[color]} />
+      ) : (
+        <Icon name={icon} size={size} color={colors[color]} />
+      )}
+    </Touchable>
+  );
+}

@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+import { useAddPasskey } from '../../hooks/useAddPasskey';
+import { Button } from '../common/Button';
+import { Failure } from '../common/Notice';
+import { ActionBar, Body, Page } from '../common/Screen';
+import { StateMessage } from '../common/StateMessage';
+
+export const PASSKEY_PITCH =
+  'A passkey signs you in with your face, fingerprint or screen lock, with nothing to type.';
+
+export function PasskeyOffer({ onFinished }: { onFinished(): void }): ReactNode {
+  const adding = useAddPasskey(onFinished);
+  return (
+    <Page>
+      <Body>
+        <StateMessage icon="fingerprint" title="Skip the code next time" message={PASSKEY_PITCH} />
+      </Body>
+      <ActionBar>
+        <Failure error={adding.error} />
+        <Button label="Add a passkey" busy={adding.isPending} onPress={adding.mutate} />
+        <Button label="Not now" kind="secondary" onPress={onFinished} />
+      </ActionBar>
+    </Page>
+  );
+}

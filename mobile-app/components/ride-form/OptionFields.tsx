@@ -1,0 +1,79 @@
+import { codePointCount, LIMITS, mayRideGirlsOnly, type PlanLocks } from '@seatfolk/core';
+import type { ReactNode } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { useActor } from '../../context/SessionContext';
+import { Hint } from '../common/Field';
+import { RowCard, SwitchRow } from '../common/Rows';
+import { Text } from '../common/Text';
+import { FormTextField } from '../common/TextField';
+import { WomenOnlyPartyNotice } from '../ride/RideNotices';
+import type { RideValues } from './useRideForm';
+
+export function OptionFields({ locks }: { locks: PlanLocks }): ReactNode {
+  const { profile } = useActor();
+  const { control, setValue } = useFormContext<RideValues>();
+  const [needsDriver, girlsOnly, partySize] = useWatch({
+    control,
+    name: ['needsDriver', 'girlsOnly', 'partySize'],
+  });
+  return (
+    <>
+      <RowCard>
+        <SwitchRow
+          icon="steering"
+          title="Needs a driver"
+          detail={locks.needsDriver ?? 'A driver accepts it and takes one seat'}
+          disabled={locks.needsDriver !== undefined}
+          value={needsDriver}
+          onChange={(value) => setValue('needsDriver', value, { shouldDirty: true })}
+        />
+        {mayRideGirlsOnly(profile) && (
+          <SwitchRow
+            icon="human-female"
+            tone="pink"
+            title="Girls only"
+            detail={locks.girlsOnly ?? 'The driver may be of any gender'}
+            disabled={locks.girlsOnly !== undefined}
+            value={girlsOnly}
+            onChange={(value) => setValue('girlsOnly', value, { shouldDirty: true })}
+          />
+        )}
+      </RowCard>
+      {girlsOnly && (
+        <Hint>
+          Only women can join. Gender and the driver role are self-declared, and drivers of any
+          gender see a ride that needs one.
+        </Hint>
+      )}
+      <WomenOnlyPartyNotice girlsOnly={girlsOnly} partySize={partySize} />
+    </>
+  );
+}
+
+export function NoteField(): ReactNode {
+  const length = codePointCount(useWatch<RideValues, 'note'>({ name: 'note' }).trim());
+  return (
+    <View>
+      <FormTextField
+        name="note"
+        label="Note (optional)"
+        placeholder="Luggage, or where to meet"
+        multiline
+        contentStyle={styles.note}
+      />
+      <Text
+        variant="small"
+        color={length > LIMITS.noteLength ? 'red' : 'textMuted'}
+        style={styles.counter}
+      >
+        {length}/{LIMITS.noteLength}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  note: { minHeight: 96, textAlignVertical: 'top' },
+  counter: { position: 'absolute', top: 0, right: 0 },
+});

@@ -1,0 +1,52 @@
+import type { Segment } from '@seatfolk/core';
+import type { ReactNode } from 'react';
+import { useSegment } from '../../hooks/useRides';
+import { Loaded } from '../common/Loaded';
+import { OfflineReason } from '../common/OfflineBanner';
+import { StateMessage, type StateMessageProps } from '../common/StateMessage';
+import { CreateButton } from './CreateButton';
+import { ownRideTags } from './tags';
+import { TripList } from './TripList';
+
+const WHEN_EMPTY: Record<Segment, StateMessageProps> = {
+  created: {
+    icon: 'car-outline',
+    title: 'No rides created',
+    message: 'Post a ride and share its spare seats.',
+  },
+  joined: {
+    icon: 'account-multiple-outline',
+    title: 'No rides joined',
+    message: 'Find a ride that goes your way, or post your own.',
+  },
+  left: {
+    icon: 'exit-run',
+    title: 'You have left no rides',
+    message: 'An upcoming ride that you leave stays here until it ends.',
+  },
+  history: {
+    icon: 'history',
+    title: 'No past rides yet',
+    message: 'Completed and cancelled rides are kept here.',
+  },
+};
+
+export function SegmentList({ segment }: { segment: Segment }): ReactNode {
+  const query = useSegment(segment);
+  const empty = (
+    <StateMessage {...WHEN_EMPTY[segment]}>
+      <CreateButton />
+      <OfflineReason deed="create a ride" />
+    </StateMessage>
+  );
+  return (
+    <Loaded query={query}>
+      {(rides) => (
+        <>
+          <TripList rows={rides} tagsOf={ownRideTags} query={query} empty={empty} />
+          {segment !== 'history' && rides.length > 0 && <CreateButton floating />}
+        </>
+      )}
+    </Loaded>
+  );
+}

@@ -1,0 +1,47 @@
+import { useCallback, useState, type ReactNode } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
+import { Snackbar } from 'react-native-paper';
+import { colors, radius } from '../design-system/tokens';
+import { requiredContext } from './requiredContext';
+
+const SHOWN_MS = 4000;
+
+const [ToastContext, useToast] = requiredContext<(message: string) => void>('toast');
+export { useToast };
+
+export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
+  const [toast, setToast] = useState<{ message: string; serial: number } | null>(null);
+  const show = useCallback((message: string) => {
+    setToast((last) => ({ message, serial: (last?.serial ?? 0) + 1 }));
+    // iOS has no live regions.
+    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
+  }, []);
+
+  return (
+    <ToastContext value={show}>
+      {children}
+      {toast && (
+        <Snackbar
+          key={toast.serial}
+          visible
+          duration={SHOWN_MS}
+          onDismiss={() => setToast(null)}
+          wrapperStyle={styles.aboveBars}
+          style={styles.toast}
+        >
+          {toast.message}
+        </Snackbar>
+      )}
+    </ToastContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  aboveBars: { bottom: 80 },
+  toast: {
+    borderRadius: radius.control,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    pointerEvents: 'none',
+  },
+});

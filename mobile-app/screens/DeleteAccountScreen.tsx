@@ -1,0 +1,70 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState, type ReactNode } from 'react';
+import { Button } from '../components/common/Button';
+import { Failure } from '../components/common/Notice';
+import { OfflineReason } from '../components/common/OfflineBanner';
+import { InfoRow, RowCard } from '../components/common/Rows';
+import { ActionBar, Body, InnerScreen } from '../components/common/Screen';
+import { Text } from '../components/common/Text';
+import { TextField } from '../components/common/TextField';
+import { useSession } from '../context/SessionContext';
+import { useToast } from '../context/ToastContext';
+import { useIsOnline } from '../hooks/useIsOnline';
+
+const CONFIRMATION = 'DELETE';
+
+export function DeleteAccountScreen(): ReactNode {
+  const { api, end } = useSession();
+  const toast = useToast();
+  const isOnline = useIsOnline();
+  const [typed, setTyped] = useState('');
+  const deletion = useMutation({
+    mutationFn: () => api.account.delete(),
+    onSuccess() {
+      end();
+      toast('Your account and data were deleted');
+    },
+  });
+
+  return (
+    <InnerScreen title="Delete account">
+      <Body>
+        <Text role="heading" variant="title">
+          This cannot be undone
+        </Text>
+        <RowCard>
+          <InfoRow
+            icon="car-off"
+            tone="textSoft"
+            title="Your upcoming rides end"
+            detail="Rides that you created are cancelled, and you give up your place on any others."
+          />
+          <InfoRow
+            icon="account-off-outline"
+            tone="textSoft"
+            title="Your data is erased"
+            detail="Your profile, History, notes and passkeys go, here and on our server."
+          />
+        </RowCard>
+        <TextField
+          label={`Type ${CONFIRMATION} to confirm`}
+          value={typed}
+          onChangeText={setTyped}
+          autoCapitalize="characters"
+          autoCorrect={false}
+        />
+      </Body>
+      <ActionBar>
+        <Failure error={deletion.error} />
+        <OfflineReason deed="delete your account" />
+        <Button
+          label="Delete my account and data"
+          kind="danger"
+          busy={deletion.isPending}
+          disabled={!isOnline || typed.trim().toUpperCase() !== CONFIRMATION}
+          onPress={deletion.mutate}
+        />
+      </ActionBar>
+    </InnerScreen>
+  );
+}

@@ -1,0 +1,16 @@
+import { useState, type ReactNode } from 'react';
+import { TabScreen } from '../components/common/Screen';
+import { Segments } from '../components/common/Segments';
+import { SegmentList } from '../components/ride/SegmentList';
+
+const SEGMENTS = { created: 'Created', joined: 'Joined', left: 'Left' };
+
+export function MyRidesScreen(): ReactNode {
+  const [segment, setSegment] = useState<keyof typeof SEGMENTS>('created');
+  return (
+    <TabScreen title="My Rides">
+      <Segments labels={SEGMENTS} value={segment} onChange={setSegment} />
+      <SegmentList key={segment} segment={segment} />
+    </TabScreen>
+  );
+}

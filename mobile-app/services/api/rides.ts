@@ -1,0 +1,64 @@
+import type {
+  Matches,
+  NewRide,
+  Page,
+  Point,
+  Ride,
+  RideAction,
+  SearchQuery,
+  Segment,
+} from '@seatfolk/core';
+import { hasCode, type Send } from './client';
+
+export interface RidesApi {
+  /** Null if the ride is not available to this person. */
+  read(rideId: string): Promise<Ride | null>;
+  create(ride: NewRide): Promise<Ride>;
+  act(rideId: string, action: RideAction): Promise<Ride>;
+  search(query: SearchQuery, timeout?: number): Promise<Matches>;
+  mine(segment: Segment, cursor: string | null): Promise<Page>;
+  driverBoard(near: Point | null, cursor: string | null): Promise<Page>;
+}
+
+export function ridesApi(send: Send): RidesApi {
+  return {
+    read: (rideId) =>
+      send<Ride>('GET', `/rides/${rideId}`).catch((error: unknown) => {
+        if (hasCode(error, 'not_available')) return null;
+        throw error;
+      }),
+    create: (data) => send('POST', '/rides', { data }),
+    act(rideId, action) {
+      const ride = `/rides/${rideId}`;
+      switch (action.type) {
+        case 'join':
+        case 'party':
+          return send('POST', `${ride}/${action.type}`, { data: { partySize: action.partySize } });
+        case 'edit':
+          return send('PATCH', ride, { data: action.plan });
+        case 'remove':
+          return send('POST', `${ride}/members/${action.userId}/remove`);
+        case 'accept':
+        case 'withdraw':
+          return send('POST', `${ride}/driver/${action.type}`);
+        default:
+          return send('POST', `${ride}/${action.type}`);
+      }
+    },
+    search: ({ pickup, destination, time, seats }, timeout) =>
+      send('GET', '/rides/search', {
+        timeout,
+        params: {
+          pickupLat: pickup.lat,
+          pickupLon: pickup.lon,
+          destLat: destination.lat,
+          destLon: destination.lon,
+          time,
+          seats,
+        },
+      }),
+    mine: (segment, cursor) => send('GET', '/me/rides', { params: { segment, cursor } }),
+    driverBoard: (near, cursor) =>
+      send('GET', '/rides/driver-board', { params: { ...near, cursor } }),
+  };
+}

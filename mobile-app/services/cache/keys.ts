@@ -1,0 +1,20 @@
+import type { SearchQuery, Segment } from '@seatfolk/core';
+
+/** A shorter key stands for every key that starts with it. */
+export const keys = {
+  rides: ['rides'] as const,
+  ride: (rideId: string): readonly unknown[] => ['rides', 'one', rideId],
+
+  ownLists: ['rides', 'own'] as const,
+  commitments: ['rides', 'own', 'commitments'] as const,
+  segment: (segment: Segment): readonly unknown[] =>
+    segment === 'history' ? ['rides', 'history'] : ['rides', 'own', segment],
+
+  otherPeoplesLists: ['rides', 'others'] as const,
+  search: (query: SearchQuery): readonly unknown[] => ['rides', 'others', 'search', query],
+  driverBoard: ['rides', 'others', 'board'] as const,
+
+  user: ['user'] as const,
+  passkeys: ['passkeys'] as const,
+  device: (name: string): readonly unknown[] => ['device', name],
+};
