@@ -3,10 +3,10 @@ import type { AddressInfo } from 'node:net';
 import cors from 'cors';
 import express from 'express';
 import { LOGINS } from './logins';
-import type { PanelFeed } from './panelFeed';
+import type { PanelFeed } from './previewShapes';
 import type { Stack } from './stack';
 
-const SHOWN = 8;
+const SHOWN = 4;
 
 export interface PanelServer {
   url: string;

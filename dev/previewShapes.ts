@@ -12,3 +12,8 @@ export interface PanelFeed {
   mail: PanelMessage[];
   pushes: PanelMessage[];
 }
+
+export interface PreviewAddresses {
+  apiUrl: string;
+  panelUrl: string;
+}

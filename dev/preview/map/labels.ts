@@ -1,0 +1,46 @@
+import type { Place } from '@seatfolk/core';
+import { allPlaces } from '@seatfolk/mobile-app/services/places/catalogue';
+import { toPixel, type Pixel, type Viewport } from './viewport';
+
+const LETTER_WIDTH = 6.6;
+const LINE_HEIGHT = 26;
+const LONGEST_NAME = 24;
+const PIXELS_PER_LABEL = 9000;
+
+export interface Label extends Pixel {
+  text: string;
+}
+
+let byImportance: Place[] | undefined;
+
+/** The most important names in view that collide with neither each other nor the pins. */
+export function labelsIn(view: Viewport, pins: Pixel[]): Label[] {
+  byImportance ??= allPlaces()
+    .filter(({ place }) => place.label.length <= LONGEST_NAME)
+    .sort((a, b) => b.importance - a.importance)
+    .map(({ place }) => place);
+
+  const taken = pins.map((pin) => ({ ...pin, halfWidth: 10 }));
+  const labels: Label[] = [];
+  const latitudeInView = view.height / 2 / view.zoom;
+  for (const place of byImportance) {
+    if (Math.abs(place.lat - view.lat) > latitudeInView) continue;
+    const { x, y } = toPixel(view, place);
+    const halfWidth = (place.label.length * LETTER_WIDTH) / 2 + 6;
+    // The bottom strip is left to the scale and the distance badge.
+    const fits = x > halfWidth && x < view.width - halfWidth && y > 20 && y < view.height - 36;
+    if (
+      !fits ||
+      taken.some(
+        (other) =>
+          Math.abs(other.x - x) < other.halfWidth + halfWidth &&
+          Math.abs(other.y - y) < LINE_HEIGHT,
+      )
+    )
+      continue;
+    taken.push({ x, y, halfWidth });
+    labels.push({ x, y, text: place.label });
+    if (labels.length * PIXELS_PER_LABEL >= view.width * view.height) break;
+  }
+  return labels;
+}
