@@ -22,6 +22,19 @@ const CAPITAL = 'PPLC';
 const STATE_CAPITAL = 'PPLA';
 const CITY_SECTION = 'PPLX';
 
+/** Small places that GeoNames gives the population of a whole district. */
+const OVERCOUNTED = new Set([
+  '1254745', // Teni
+  '1259239', // Punasa
+  '1261162', // Nowrangapur
+  '1261809', // Narela
+  '1262111', // Najafgarh
+  '1270926', // Gorakhpur in Haryana
+  '1275610', // Bilimora
+  '12165956', // Kallakurichi
+  '12501153', // Kanayannur
+]);
+
 /** One line of GeoNames' tab-separated dump, which has no quoting. */
 function readCity(line: string): City {
   const cells = line.split('\t');
@@ -34,7 +47,7 @@ function readCity(line: string): City {
     featureCode: cell(7),
     countryCode: cell(8),
     admin1Code: cell(10),
-    population: Number(cell(14)),
+    population: OVERCOUNTED.has(cell(0)) ? LEAST_POPULATION.india : Number(cell(14)),
   };
 }
 

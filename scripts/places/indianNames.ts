@@ -33,6 +33,21 @@ export function indianCityNames(name: string): CityNames {
   return { present, others };
 }
 
+const INSTITUTES = new Map([
+  ['AIIMS', 'All India Institute of Medical Sciences'],
+  ['IIM', 'Indian Institute of Management'],
+  ['IISER', 'Indian Institute of Science Education and Research'],
+  ['IIT', 'Indian Institute of Technology'],
+  ['NIT', 'National Institute of Technology'],
+]);
+
+/** "IIT Delhi" in full, or null for a name that starts with no such initials. */
+export function instituteInFull(name: string): string | null {
+  const [initials = '', ...rest] = name.split(' ');
+  const institute = INSTITUTES.get(initials);
+  return institute ? [institute, ...rest].join(' ') : null;
+}
+
 /** By GeoNames' first-level administrative code. */
 export const INDIAN_STATES: Record<number, string> = {
   1: 'Andaman and Nicobar',

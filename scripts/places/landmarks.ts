@@ -3,7 +3,7 @@ import { codePointCount, LIMITS } from '@seatfolk/core';
 import { FIELD_SEPARATOR, type ListedPlace } from '../../mobile-app/services/places/listFormat';
 import { PLACE_KINDS, type PlaceKind } from '../../mobile-app/services/places/types';
 import { wordsOf } from '../../mobile-app/services/places/words';
-import { indianCityNames } from './indianNames';
+import { indianCityNames, instituteInFull } from './indianNames';
 import { readSheet, SheetError } from './sheet';
 
 const REQUIRED_COLUMNS = ['name', 'kind', 'city', 'lat', 'lon'];
@@ -63,6 +63,7 @@ function readLandmark(columns: string[], cells: string[]): ListedPlace {
   const aliases = cell('aliases')
     .split(/ ?\| ?/)
     .filter(Boolean);
+  const inFull = [label, ...aliases].map(instituteInFull).find(Boolean);
   return {
     place: {
       label,
@@ -74,7 +75,7 @@ function readLandmark(columns: string[], cells: string[]): ListedPlace {
     area: city.present,
     areaAliases: city.others.join(' '),
     importance: readImportance(cell('importance')),
-    aliases: aliases.map((alias) => readName('alias', alias)),
+    aliases: aliases.map((alias) => readName('alias', alias)).concat(inFull ?? []),
   };
 }
 

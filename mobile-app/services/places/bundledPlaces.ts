@@ -7,7 +7,7 @@ import { bestOf } from './ranking';
 import type { PlaceService, Suggestion } from './types';
 
 /** Short enough to leave room in every frame for touches and drawing. */
-const SLICE_MS = 7;
+const SLICE_MS = 6;
 
 /** A place farther away than this says nothing about where a pin is. */
 const NEAREST_WITHIN_METERS = 50_000;

@@ -1,8 +1,9 @@
-import MiniSearch, { type MatchInfo, type Query } from 'minisearch';
+import MiniSearch, { type MatchInfo, type Query, type SearchOptions } from 'minisearch';
 
 import type { ListedPlace } from './listFormat';
+import { closedUpReadings, shortenedReadings, swappedSpellings, typedWords } from './typedText';
 import type { PlaceKind } from './types';
-import { closedUpReadings, swappedSpellings, wordsOf } from './words';
+import { wordsOf } from './words';
 
 interface Entry {
   listed: ListedPlace;
@@ -17,25 +18,24 @@ export interface Candidate extends Entry {
   match: MatchInfo;
 }
 
+/** By position in the index. */
+type Matches = Map<number, MatchInfo>;
+
 export interface PlaceIndex {
   add(listed: ListedPlace): void;
   /** In no order. A place can appear once for each reading of the text. */
   find(text: string): Candidate[];
 }
 
-const MOST_CHARACTERS = 120;
-const MOST_WORDS = 8;
 const SHORTEST_WITH_TYPO = 4;
 const LONGEST_WITH_TYPO = 24;
 const SHORTEST_CONTEXT_ALONE = 3;
 
-const FILLERS = new Set(['and', 'at', 'in', 'near', 'of', 'the', 'to']);
-
 const KIND_WORDS: Record<PlaceKind, string> = {
-  airport: 'airport international domestic terminal',
+  airport: 'airport international domestic terminal t 1 2 3',
   city: 'city',
   campus: 'campus college university',
-  railway: 'railway train station stn junction jn',
+  railway: 'railway train station junction jn',
   bus: 'bus stand station stop terminal depot',
   metro: 'metro station',
   tech_park: 'tech it park',
@@ -52,11 +52,8 @@ function nameTerms(names: string[][]): string {
   return Array.from(terms).join(' ');
 }
 
-function typedWords(text: string): string[] {
-  // The last word may be unfinished: "in" can become Indiranagar.
-  return wordsOf(text.trimStart().slice(0, MOST_CHARACTERS))
-    .filter((word, at, all) => at === all.length - 1 || !FILLERS.has(word))
-    .slice(0, MOST_WORDS);
+function asTyped(word: string): Query {
+  return word;
 }
 
 function withOneTypo(word: string): Query {
@@ -73,31 +70,50 @@ export function createPlaceIndex(): PlaceIndex {
     processTerm: (term) => term,
   });
 
-  function search(query: Query, words: string[]): Candidate[] {
-    return engine.search(query).flatMap(({ id, match }) => {
+  function toCandidates(matches: Matches, words: string[]): Candidate[] {
+    return Array.from(matches).flatMap(([id, match]) => {
       const entry = entries[id];
       return entry ? { listed: entry.listed, names: entry.names, words, match } : [];
     });
   }
 
-  function withEveryWord(words: string[], toQuery: (word: string) => Query): Candidate[] {
+  /** Searches the places in `among`, or all of them, and adds to what they already matched. */
+  function search(query: Query, options: SearchOptions, among?: Matches): Matches {
+    const boostDocument = (id: number): number => (!among || among.has(id) ? 1 : 0);
+    const results = engine.search(query, { ...options, boostDocument });
+    return new Map(results.map(({ id, match }) => [id, Object.assign(match, among?.get(id))]));
+  }
+
+  function withEveryWord(words: string[], toQuery = asTyped): Candidate[] {
     // A letter or two would match a whole country or kind.
     const fields = words.join('').length < SHORTEST_CONTEXT_ALONE ? ['name'] : ['name', 'context'];
-    return search({ combineWith: 'AND', prefix: true, fields, queries: words.map(toQuery) }, words);
+    let matches: Matches | undefined;
+    // The longest word first: it leaves few places for a short one, which matches hundreds.
+    for (const word of [...words].sort((a, b) => b.length - a.length)) {
+      matches = search(toQuery(word), { prefix: true, fields }, matches);
+      if (matches.size === 0) break;
+    }
+    return matches ? toCandidates(matches, words) : [];
   }
 
   /** For text that says more than the list knows, such as "iit bombay main gate". */
-  function namedWithin(words: string[]): Candidate[] {
-    return search({ combineWith: 'OR', fields: ['name'], queries: words }, words).filter(
-      ({ names }) => names.some((name) => name.every((word) => words.includes(word))),
+  function withSomeWords(words: string[]): Candidate[] {
+    const matches = search({ combineWith: 'OR', queries: words }, { fields: ['name'] });
+    const namedWithin = toCandidates(matches, words).filter(({ names }) =>
+      names.some((name) => name.every((word) => words.includes(word))),
     );
+    for (const reading of shortenedReadings(words)) {
+      const found = withEveryWord(reading);
+      if (found.length > 0) return found.concat(namedWithin);
+    }
+    return namedWithin;
   }
 
   return {
     add(listed) {
       const names = [listed.place.label, ...listed.aliases].map(wordsOf);
       const area = wordsOf(`${listed.area} ${listed.areaAliases}`).join(' ');
-      const context = `${area} ${KIND_WORDS[listed.kind]}`;
+      const context = `${area} ${KIND_WORDS[listed.kind]}`.trim();
       engine.add({ id: entries.length, name: nameTerms(names), context });
       entries.push({ listed, names });
     },
@@ -106,9 +122,9 @@ export function createPlaceIndex(): PlaceIndex {
       const words = typedWords(text);
       if (words.length === 0) return [];
       const found = withEveryWord(words, withOneTypo).concat(
-        ...closedUpReadings(words).map((reading) => withEveryWord(reading, (word) => word)),
+        ...closedUpReadings(words).map((reading) => withEveryWord(reading)),
       );
-      return found.length > 0 ? found : namedWithin(words);
+      return found.length > 0 ? found : withSomeWords(words);
     },
   };
 }

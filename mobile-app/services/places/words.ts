@@ -29,18 +29,3 @@ export function wordsOf(text: string): string[] {
   }
   return words;
 }
-
-/** The word with each pair of neighbouring letters swapped in turn. */
-export function swappedSpellings(word: string): string[] {
-  return Array.from(
-    { length: word.length - 1 },
-    (_, at) => word.slice(0, at) + word.charAt(at + 1) + word.charAt(at) + word.slice(at + 2),
-  );
-}
-
-/** The words with each space closed in turn, since "indira nagar" is also Indiranagar. */
-export function closedUpReadings(words: string[]): string[][] {
-  return words
-    .slice(1)
-    .map((word, at) => [...words.slice(0, at), `${words[at]}${word}`, ...words.slice(at + 2)]);
-}
