@@ -14,7 +14,7 @@ const NODE = { regex: '^node:', message: 'This code runs on phones.' };
 const SQL = { regex: '^pg$|/repositories/', message: 'Go through the store that is handed in.' };
 const NATIVE = {
   regex:
-    '^(react-native-(maps|passkeys)|expo-(secure-store|haptics|linking|location|notifications|splash-screen)|@react-native-async-storage/.*)$',
+    '^(react-native-(maps|passkeys)|expo-(constants|crypto|secure-store|haptics|linking|localization|location|notifications|splash-screen)|@react-native-async-storage/.*)$',
   message: 'Only mobile-app/device imports native-only modules.',
 };
 
@@ -44,6 +44,13 @@ export default defineConfig(
     files: ['**/*.{ts,tsx}'],
     ignores: TESTS,
     rules: { '@typescript-eslint/explicit-module-boundary-types': 'error' },
+  },
+  {
+    // An import would load it also where its native half is missing.
+    files: ['mobile-app/device/passkeys.ts'],
+    rules: {
+      '@typescript-eslint/no-require-imports': ['error', { allow: ['^react-native-passkeys$'] }],
+    },
   },
   forbid(['core/**'], [STAND_INS, APP, SERVER, NODE]),
   forbid(['backend/**'], [STAND_INS, APP]),
