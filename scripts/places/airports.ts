@@ -43,12 +43,20 @@ function isListed(airport: Airport): boolean {
   return scheduled && wanted && airport.iata_code !== '';
 }
 
+function keywordsOf({ keywords }: Airport): string[] {
+  return keywords.split(',').map((keyword) => keyword.trim());
+}
+
 /** Indian airports often go by the name of the airfield that they share: Palam, Dum Dum. */
-function airfieldNames({ keywords }: Airport): string[] {
-  return keywords
-    .split(',')
-    .map((keyword) => keyword.trim().replace('Air Force Station', 'Airport'))
+function airfieldNames(airport: Airport): string[] {
+  return keywordsOf(airport)
+    .map((keyword) => keyword.replace('Air Force Station', 'Airport'))
     .filter((keyword) => keyword.endsWith(' Airport'));
+}
+
+/** A keyword of one capitalised word is a town that the airport stands in or serves. */
+function nearbyTowns(airport: Airport): string[] {
+  return keywordsOf(airport).filter((keyword) => /^[A-Z][a-z]+$/.test(keyword));
 }
 
 /** "Pune Airport / Lohagaon Air Force Station" is Pune Airport. */
@@ -80,7 +88,7 @@ function toListed(airport: Airport): ListedPlace {
     },
     kind: 'airport',
     area: city.present || countryName(airport.iso_country),
-    areaAliases: city.others.join(' ').trim(),
+    areaAliases: [...new Set([...city.others, ...nearbyTowns(airport)])].filter(Boolean).join(' '),
     importance: importanceOf(airport),
     aliases: [...new Set(aliases)],
   };

@@ -32,8 +32,9 @@ function readKind(cell: string): PlaceKind {
 }
 
 function readDegrees(column: string, cell: string, limit: number): number {
+  if (cell === '') throw new RowError(`${column} is empty.`);
   // No coordinate reaches a thousand, so a comma can only be the decimal mark.
-  const spelled = cell.replace(',', '.').replace('−', '-');
+  const spelled = cell.normalize('NFKC').replace(',', '.').replace('−', '-');
   if (!/^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?$/i.test(spelled))
     throw new RowError(`${column} "${cell}" is not in decimal degrees, such as 12.9716.`);
   const degrees = Number(spelled);

@@ -31,6 +31,9 @@ const SHORTEST_WITH_TYPO = 4;
 const LONGEST_WITH_TYPO = 24;
 const SHORTEST_CONTEXT_ALONE = 3;
 
+/** One letter starts a thousand words, so it is answered from a short list, without a search. */
+const LEAST_IMPORTANCE_FOR_ONE_LETTER = 0.5;
+
 const KIND_WORDS: Record<PlaceKind, string> = {
   airport: 'airport international domestic terminal t 1 2 3',
   city: 'city',
@@ -52,6 +55,12 @@ function nameTerms(names: string[][]): string {
   return Array.from(terms).join(' ');
 }
 
+function contextTerms({ kind, area, areaAliases }: ListedPlace): string {
+  // A city's country is left out, or "indi" would match every town in India.
+  if (kind === 'city') return KIND_WORDS.city;
+  return [...wordsOf(`${area} ${areaAliases}`), KIND_WORDS[kind]].join(' ');
+}
+
 function asTyped(word: string): Query {
   return word;
 }
@@ -64,11 +73,20 @@ function withOneTypo(word: string): Query {
 
 export function createPlaceIndex(): PlaceIndex {
   const entries: Entry[] = [];
+  const byFirstLetter = new Map<string, Candidate[]>();
   const engine = new MiniSearch<{ id: number; name: string; context: string }>({
     fields: ['name', 'context'],
     tokenize: (terms) => terms.split(' '),
     processTerm: (term) => term,
   });
+
+  function fileByFirstLetter({ listed, names }: Entry): void {
+    const word = names[0]?.[0] ?? '';
+    const letter = word.charAt(0);
+    const filed = byFirstLetter.get(letter) ?? [];
+    filed.push({ listed, names, words: [letter], match: { [word]: ['name'] } });
+    byFirstLetter.set(letter, filed);
+  }
 
   function toCandidates(matches: Matches, words: string[]): Candidate[] {
     return Array.from(matches).flatMap(([id, match]) => {
@@ -85,7 +103,7 @@ export function createPlaceIndex(): PlaceIndex {
   }
 
   function withEveryWord(words: string[], toQuery = asTyped): Candidate[] {
-    // A letter or two would match a whole country or kind.
+    // A letter or two would match a whole city or kind.
     const fields = words.join('').length < SHORTEST_CONTEXT_ALONE ? ['name'] : ['name', 'context'];
     let matches: Matches | undefined;
     // The longest word first: it leaves few places for a short one, which matches hundreds.
@@ -112,15 +130,16 @@ export function createPlaceIndex(): PlaceIndex {
   return {
     add(listed) {
       const names = [listed.place.label, ...listed.aliases].map(wordsOf);
-      const area = wordsOf(`${listed.area} ${listed.areaAliases}`).join(' ');
-      const context = `${area} ${KIND_WORDS[listed.kind]}`.trim();
-      engine.add({ id: entries.length, name: nameTerms(names), context });
+      engine.add({ id: entries.length, name: nameTerms(names), context: contextTerms(listed) });
+      if (listed.importance >= LEAST_IMPORTANCE_FOR_ONE_LETTER)
+        fileByFirstLetter({ listed, names });
       entries.push({ listed, names });
     },
 
     find(text) {
       const words = typedWords(text);
-      if (words.length === 0) return [];
+      const letters = words.join('');
+      if (letters.length <= 1) return byFirstLetter.get(letters) ?? [];
       const found = withEveryWord(words, withOneTypo).concat(
         ...closedUpReadings(words).map((reading) => withEveryWord(reading)),
       );

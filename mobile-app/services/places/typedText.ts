@@ -19,6 +19,8 @@ const ABBREVIATIONS = new Map([
 /** The words to search for in what a person typed or pasted. */
 export function typedWords(text: string): string[] {
   const words = wordsOf(text.trimStart().slice(0, MOST_CHARACTERS));
+  // A pasted address ends with its country, which is not indexed.
+  if (words.length > 1 && words[words.length - 1] === 'india') words.pop();
   // The last word may be unfinished: "in" can become Indiranagar.
   const meant = words.filter((word, at) => at === words.length - 1 || !FILLERS.has(word));
   return meant.slice(0, MOST_WORDS).map((word) => ABBREVIATIONS.get(word) ?? word);

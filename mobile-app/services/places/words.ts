@@ -13,6 +13,7 @@ function split(text: string): string[] {
   if (!BEYOND_ASCII.test(lower)) return lower.match(ASCII_WORDS) ?? [];
   const plain = lower
     .normalize('NFKD')
+    .toLowerCase()
     .replace(ACCENTS, '')
     .replace(/[ßæøđłı]/g, (letter) => PLAIN_LETTERS[letter] ?? letter);
   return plain.match(ANY_WORDS) ?? [];
