@@ -35,7 +35,13 @@ function useLiveUpdates({ connection, realtime }: Session): void {
 
 function useFreshAccount({ api, queryClient, storage }: Session, stored: User): Account {
   const { data: user } = useQuery(
-    { queryKey: keys.user, queryFn: api.account.read, initialData: stored },
+    {
+      queryKey: keys.user,
+      queryFn: api.account.read,
+      initialData: stored,
+      // The passkey prompt takes the focus, and a refetch would close the offer behind it.
+      refetchOnWindowFocus: (query) => Boolean(query.state.data?.profile),
+    },
     queryClient,
   );
 

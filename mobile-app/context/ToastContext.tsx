@@ -1,6 +1,7 @@
 import { useCallback, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius } from '../design-system/tokens';
 import { requiredContext } from './requiredContext';
 
@@ -11,6 +12,7 @@ export { useToast };
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
   const [toast, setToast] = useState<{ message: string; serial: number } | null>(null);
+  const { top } = useSafeAreaInsets();
   const show = useCallback((message: string) => {
     setToast((last) => ({ message, serial: (last?.serial ?? 0) + 1 }));
     // iOS has no live regions.
@@ -23,10 +25,12 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
       {toast && (
         <Snackbar
           key={toast.serial}
+          testID="toast"
           visible
           duration={SHOWN_MS}
           onDismiss={() => setToast(null)}
-          wrapperStyle={styles.aboveBars}
+          // At the top, where it covers no button and no keyboard covers it.
+          wrapperStyle={{ top, bottom: 'auto' }}
           style={styles.toast}
         >
           {toast.message}
@@ -37,7 +41,6 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
 }
 
 const styles = StyleSheet.create({
-  aboveBars: { bottom: 80 },
   toast: {
     borderRadius: radius.control,
     borderWidth: 1,

@@ -95,9 +95,9 @@ function usePagedRides(
   return query;
 }
 
-export function useSegment(segment: Segment): PagedRides {
+export function useHistory(): PagedRides {
   const { api } = useSession();
-  return usePagedRides(keys.segment(segment), (cursor) => api.rides.mine(segment, cursor));
+  return usePagedRides(keys.history, (cursor) => api.rides.mine('history', cursor));
 }
 
 /** One board is cached, wherever it was fetched, so that it is still there offline after a move. */
@@ -125,16 +125,27 @@ async function wholeSegment(
   return nextCursor ? [...rides, ...(await wholeSegment(api, segment, nextCursor))] : rides;
 }
 
+/** All pages at once: these lists are short, and the overlap notice needs every ride in them. */
+export function useUpcoming(segment: Exclude<Segment, 'history'>): UseQueryResult<Ride[]> {
+  const { api, rideCache } = useSession();
+  const query = useQuery({
+    queryKey: keys.upcoming(segment),
+    async queryFn() {
+      const rides = await wholeSegment(api.rides, segment);
+      rideCache.absorb(rides);
+      return rides;
+    },
+    // Find keeps the other two in use, so events have kept them fresh.
+    staleTime: segment === 'left' ? 0 : POLL_MS,
+    refetchOnReconnect: 'always',
+    refetchOnWindowFocus: 'always',
+  });
+  useWatched(query.data ?? []);
+  return query;
+}
+
 /** Every ride that has not ended and that the person sits in or drives. */
 export function useCommitments(): Ride[] {
-  const { api } = useSession();
-  const { data = [] } = useQuery({
-    queryKey: keys.commitments,
-    queryFn: async () =>
-      (
-        await Promise.all([wholeSegment(api.rides, 'created'), wholeSegment(api.rides, 'joined')])
-      ).flat(),
-    staleTime: POLL_MS,
-  });
-  return data.filter((ride) => isMine(ride) && !hasEnded(ride.status));
+  const rides = [...ridesIn(useUpcoming('created').data), ...ridesIn(useUpcoming('joined').data)];
+  return rides.filter((ride) => isMine(ride) && !hasEnded(ride.status));
 }

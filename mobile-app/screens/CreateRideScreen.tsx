@@ -97,6 +97,7 @@ export function CreateRideScreen({ navigation, route }: ScreenProps<'CreateRide'
         <JoinInsteadSheet
           matches={offer.matches}
           search={searchFor(offer.wanted)}
+          wantedGirlsOnly={offer.wanted.girlsOnly}
           onJoin={(rideId) => {
             setOffer(null);
             navigation.navigate('RideDetail', { rideId, joinWith: offer.wanted.partySize });

@@ -6,6 +6,7 @@ import { DriverBoard } from '../components/find/DriverBoard';
 import { RideFinder } from '../components/find/RideFinder';
 import { useActor } from '../context/SessionContext';
 import { useNow } from '../hooks/useNow';
+import { useCommitments } from '../hooks/useRides';
 import type { FindMode, TabRoutes } from '../navigation/routes';
 
 const MODES: Record<FindMode, string> = { drive: 'Drive', ride: 'Ride' };
@@ -21,6 +22,8 @@ export function FindScreen({
   route,
 }: BottomTabScreenProps<TabRoutes, 'Find'>): ReactNode {
   const isDriver = useActor().profile.role === 'driver';
+  // Loaded from the start, so that one's own rides are there when the network goes.
+  useCommitments();
   const mode = isDriver ? (route.params?.mode ?? 'drive') : 'ride';
   return (
     <TabScreen

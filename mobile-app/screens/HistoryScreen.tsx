@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
 import { TabScreen } from '../components/common/Screen';
 import { SegmentList } from '../components/ride/SegmentList';
+import { useHistory } from '../hooks/useRides';
 
 export function HistoryScreen(): ReactNode {
+  const query = useHistory();
   return (
     <TabScreen title="History">
-      <SegmentList segment="history" />
+      <SegmentList segment="history" query={query} />
     </TabScreen>
   );
 }

@@ -1,6 +1,5 @@
-import { CommonActions } from '@react-navigation/native';
 import { isWaiting, whyNot, type Ride } from '@seatfolk/core';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { IconButton } from '../components/common/IconButton';
 import { Loaded } from '../components/common/Loaded';
 import { Body, InnerScreen } from '../components/common/Screen';
@@ -11,6 +10,7 @@ import { Overview } from '../components/ride-detail/Overview';
 import { People } from '../components/ride-detail/People';
 import { RideButtons } from '../components/ride-detail/RideButtons';
 import { SeatSheet } from '../components/ride-detail/SeatSheet';
+import { useJoiningInstead } from '../components/ride-detail/useJoiningInstead';
 import { useDevice } from '../context/DeviceContext';
 import { useActor } from '../context/SessionContext';
 import { useToast } from '../context/ToastContext';
@@ -49,23 +49,12 @@ function HeaderActions({ ride }: { ride: Ride }): ReactNode {
 }
 
 function Detail({ ride, joinWith }: { ride: Ride; joinWith?: number }): ReactNode {
-  const navigation = useStack();
   const now = useNow();
   const mayRemove = whyNot('remove', ride, useActor().profile, now) === null;
-  const [intent, setIntent] = useState<Intent | null>(
-    joinWith ? { type: 'join', partySize: joinWith } : null,
-  );
+  const [intent, setIntent] = useState<Intent | null>(null);
   const close = (): void => setIntent(null);
 
-  // After "Join instead", the form waits underneath until the seats are really theirs.
-  const hasJoinedInstead = joinWith !== undefined && ride.viewer === 'joined';
-  useEffect(() => {
-    if (!hasJoinedInstead) return;
-    navigation.dispatch((state) => {
-      const routes = state.routes.filter(({ name }) => name !== 'CreateRide');
-      return CommonActions.reset({ ...state, routes, index: routes.length - 1 });
-    });
-  }, [hasJoinedInstead, navigation]);
+  useJoiningInstead(ride, joinWith, setIntent);
 
   return (
     <>

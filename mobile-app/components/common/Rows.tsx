@@ -74,10 +74,11 @@ export function SwitchRow({ value, disabled, onChange, ...row }: SwitchRowProps)
         <RowContent {...row} />
       </Pressable>
       <Switch
-        aria-label={row.title}
+        accessibilityLabel={row.title}
         value={value}
         disabled={disabled}
         onValueChange={onChange}
+        color={colors.text}
         trackColor={TRACK}
         hitSlop={space.sm}
         style={styles.switch}

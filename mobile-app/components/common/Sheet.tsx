@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { Keyboard, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout } from '../../design-system/layout';
 import { colors, radius, space } from '../../design-system/tokens';
@@ -17,6 +17,7 @@ interface Props {
 /** A panel over the bottom of the screen. It is open for as long as it is rendered. */
 export function Sheet({ title, children, buttons, onClose }: Props): ReactNode {
   const { top, bottom } = useSafeAreaInsets();
+  useEffect(() => Keyboard.dismiss(), []);
   return (
     <Modal
       transparent

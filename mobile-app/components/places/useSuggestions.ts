@@ -12,9 +12,6 @@ export function useSuggestions(
   const [answer, setAnswer] = useState<Suggestion[] | 'unavailable' | null>(null);
   const text = typed.trim();
 
-  // A failure shows itself at the first keystroke.
-  useEffect(() => void placeService.prepare().catch(() => {}), [placeService]);
-
   useEffect(() => {
     let isLatest = true;
     const asking = text ? placeService.suggest(text, near) : Promise.resolve(null);

@@ -13,7 +13,7 @@ export function ContactButtons({ name, contact }: { name: string; contact: Conta
   function call(): void {
     links
       .open(`tel:${contact.phone}`)
-      .catch(() => toast(`This device cannot make calls. The number is ${contact.phone}.`));
+      .catch(() => toast(`The call was not started. The number is ${contact.phone}.`));
   }
 
   async function openWhatsApp(): Promise<void> {

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useActor } from '../../context/SessionContext';
 import { layout } from '../../design-system/layout';
 import { formatDate } from '../../utils/format';
-import { Hint, SectionLabel } from '../common/Field';
+import { Hint } from '../common/Field';
 import { TagRow } from '../common/Tag';
 import { Text } from '../common/Text';
 import { RideHeading, StatusPill } from '../ride/RideHeading';
@@ -26,6 +26,11 @@ export const Overview = memo(function Overview({ ride }: { ride: Ride }): ReactN
         </RideHeading>
         <RouteLines ride={ride} />
         <TagRow tags={detailTags(ride)} />
+        {ride.note !== '' && (
+          <Text selectable color="textSoft">
+            “{ride.note}”
+          </Text>
+        )}
       </View>
       <View style={[layout.card, layout.tightStack]}>
         <View style={layout.row}>
@@ -43,12 +48,6 @@ export const Overview = memo(function Overview({ ride }: { ride: Ride }): ReactN
           height={128}
         />
       </View>
-      {ride.note !== '' && (
-        <View style={[layout.card, layout.tightStack]}>
-          <SectionLabel>Note</SectionLabel>
-          <Text selectable>{ride.note}</Text>
-        </View>
-      )}
     </>
   );
 });

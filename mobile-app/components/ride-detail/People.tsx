@@ -100,7 +100,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'flex-end',
-    columnGap: space.sm,
+    gap: space.sm,
   },
   identity: { flexGrow: 1, flexBasis: 140, minHeight: 48 },
   remove: { marginLeft: -space.sm, marginRight: -space.md },

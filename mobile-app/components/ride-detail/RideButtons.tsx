@@ -92,5 +92,5 @@ export function RideButtons({ ride, now, onChoose }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap-reverse', gap: space.sm },
-  button: { flexGrow: 1, flexShrink: 1, minWidth: 128 },
+  button: { flexGrow: 1, flexShrink: 1, minWidth: '46%' },
 });

@@ -50,7 +50,8 @@ export function SeatSheet({ ride, intent, onClose }: Props): ReactNode {
   // One's own join can show in the ride just before its reply arrives.
   const closedBecause = action.isPending || action.isSuccess ? undefined : refusal?.message;
   const wasBeaten = hasCode(action.error, 'seats_taken') || asked > available;
-  const label = isJoining ? `Join with ${seats}` : `Change to ${seats}`;
+  const change = partySize === held ? `You have ${seats}` : `Change to ${seats}`;
+  const label = isJoining ? `Join with ${seats}` : change;
 
   const button = (
     <>

@@ -10,17 +10,26 @@ import { matchTags } from '../ride/tags';
 import { TripCard } from '../ride/TripCard';
 
 const MOST_SHOWN = 5;
+const NOT_GIRLS_ONLY = { label: 'Not girls only', tone: 'yellow' } as const;
 
 interface Props {
   /** Best first. */
   matches: Match[];
   search: SearchQuery;
+  wantedGirlsOnly: boolean;
   onJoin(rideId: string): void;
   onCreate(): void;
   onClose(): void;
 }
 
-export function JoinInsteadSheet({ matches, search, onJoin, onCreate, onClose }: Props): ReactNode {
+export function JoinInsteadSheet({
+  matches,
+  search,
+  wantedGirlsOnly,
+  onJoin,
+  onCreate,
+  onClose,
+}: Props): ReactNode {
   const now = useNow();
   const [chosenId, setChosenId] = useState(matches[0]?.id ?? '');
   const isOnlyOne = matches.length === 1;
@@ -45,7 +54,10 @@ export function JoinInsteadSheet({ matches, search, onJoin, onCreate, onClose }:
           <TripCard
             key={match.id}
             ride={match}
-            tags={matchTags(match, search)}
+            tags={[
+              ...matchTags(match, search),
+              ...(wantedGirlsOnly && !match.girlsOnly ? [NOT_GIRLS_ONLY] : []),
+            ]}
             now={now}
             chosen={match.id === chosenId}
             onPress={() => setChosenId(match.id)}

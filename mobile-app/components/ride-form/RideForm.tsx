@@ -1,10 +1,11 @@
 import { departureProblem, type PlanLocks, type Ride } from '@seatfolk/core';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { FormProvider, useFormContext, useFormState, useWatch } from 'react-hook-form';
-import { StyleSheet, View, type ScrollView } from 'react-native';
+import { Keyboard, StyleSheet, View, type ScrollView } from 'react-native';
 import { layout } from '../../design-system/layout';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useNow } from '../../hooks/useNow';
+import { useStack } from '../../navigation/routes';
 import { Button } from '../common/Button';
 import { DiscardGuard } from '../common/DiscardGuard';
 import { Failure } from '../common/Notice';
@@ -42,6 +43,16 @@ function Fields({ children }: { children: ReactNode }): ReactNode {
     if (isWrongAtTop) body.current?.scrollTo({ y: 0 });
     else if (isWrongAtEnd) body.current?.scrollToEnd();
   }, [submitCount, isWrongAtTop, isWrongAtEnd]);
+  // iOS leaves a multiline field under the keyboard, and the note is the only one to type in.
+  const navigation = useStack();
+  useEffect(() => {
+    const listener = Keyboard.addListener(
+      'keyboardDidShow',
+      () => navigation.isFocused() && body.current?.scrollToEnd(),
+    );
+    return () => listener.remove();
+  }, [navigation]);
+
   return <Body ref={body}>{children}</Body>;
 }
 

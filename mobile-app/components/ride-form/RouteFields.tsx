@@ -24,6 +24,7 @@ import { TripMap } from '../ride/TripMap';
 
 export type RouteValues = Record<RouteEnd, Place | null>;
 
+const SETTLE_MS = 300;
 const PROMPTS: Record<RouteEnd, string> = { pickup: 'Where from?', destination: 'Where to?' };
 
 interface EndRowProps {
@@ -80,6 +81,12 @@ export function RouteFields({ lock }: { lock?: string }): ReactNode {
   );
   const picked = screen.params?.picked;
   useEffect(() => picked && setPlace(picked.end, picked.place), [picked, setPlace]);
+
+  // Once the form has settled. A failure shows itself at the first keystroke.
+  useEffect(() => {
+    const timer = setTimeout(() => placeService.prepare().catch(() => {}), SETTLE_MS);
+    return () => clearTimeout(timer);
+  }, [placeService]);
 
   const locator = useLocator('Type your pickup instead.', async (point) =>
     setPlace('pickup', await pinAt(point, placeService)),

@@ -1,6 +1,7 @@
-import type { Segment } from '@seatfolk/core';
+import type { Ride, Segment } from '@seatfolk/core';
+import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { useSegment } from '../../hooks/useRides';
+import type { PagedRides } from '../../hooks/useRides';
 import { Loaded } from '../common/Loaded';
 import { OfflineReason } from '../common/OfflineBanner';
 import { StateMessage, type StateMessageProps } from '../common/StateMessage';
@@ -31,8 +32,12 @@ const WHEN_EMPTY: Record<Segment, StateMessageProps> = {
   },
 };
 
-export function SegmentList({ segment }: { segment: Segment }): ReactNode {
-  const query = useSegment(segment);
+interface Props {
+  segment: Segment;
+  query: UseQueryResult<Ride[]> | PagedRides;
+}
+
+export function SegmentList({ segment, query }: Props): ReactNode {
   const empty = (
     <StateMessage {...WHEN_EMPTY[segment]}>
       <CreateButton />

@@ -85,6 +85,8 @@ export function TripList<R extends Ride>({
       refreshing={isPulled && isOnline}
       onRefresh={pull}
       tintColor={colors.textMuted}
+      colors={[colors.accent]}
+      progressBackgroundColor={colors.chip}
     />
   );
   const staleness = query.isError && isOnline && (
@@ -95,7 +97,7 @@ export function TripList<R extends Ride>({
   const more = query.isError ? (
     <Button label="Load more" kind="secondary" onPress={loadMore} />
   ) : (
-    <ActivityIndicator aria-label="Loading more rides" color={colors.textMuted} />
+    <ActivityIndicator accessibilityLabel="Loading more rides" color={colors.textMuted} />
   );
 
   if (rows.length === 0)

@@ -6,9 +6,8 @@ export const keys = {
   ride: (rideId: string): readonly unknown[] => ['rides', 'one', rideId],
 
   ownLists: ['rides', 'own'] as const,
-  commitments: ['rides', 'own', 'commitments'] as const,
-  segment: (segment: Segment): readonly unknown[] =>
-    segment === 'history' ? ['rides', 'history'] : ['rides', 'own', segment],
+  upcoming: (segment: Segment): readonly unknown[] => ['rides', 'own', segment],
+  history: ['rides', 'history'] as const,
 
   otherPeoplesLists: ['rides', 'others'] as const,
   search: (query: SearchQuery): readonly unknown[] => ['rides', 'others', 'search', query],

@@ -46,8 +46,9 @@ export function createRideCache(queryClient: QueryClient, api: RidesApi): RideCa
         return ride && ride.updatedAt >= old.updatedAt ? { ...old, ...ride } : old;
       });
     for (const [key, data] of entries()) {
-      if (ridesIn(data).some(({ id }) => fresh.has(id)))
+      if (ridesIn(data).some(({ id }) => fresh.has(id))) {
         queryClient.setQueryData(key, mapRides(data, update));
+      }
     }
   }
 
@@ -72,7 +73,7 @@ export function createRideCache(queryClient: QueryClient, api: RidesApi): RideCa
         void queryClient.invalidateQueries({ queryKey });
       refetch(keys.otherPeoplesLists);
       if (own.length > 0) refetch(keys.ownLists);
-      if (own.some((ride) => ride && hasEnded(ride.status))) refetch(keys.segment('history'));
+      if (own.some((ride) => ride && hasEnded(ride.status))) refetch(keys.history);
     },
   };
 }
