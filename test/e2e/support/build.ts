@@ -1,0 +1,7 @@
+import { buildPreview } from '../../../dev/builtPreview';
+
+export const APP_FOLDER = 'test/e2e/app';
+
+export default function build() {
+  return buildPreview(APP_FOLDER);
+}

@@ -1,0 +1,22 @@
+import type { Page } from '@playwright/test';
+
+/** The server gets these requests, and the app never gets their replies. */
+export function loseReplies(page: Page, url: string) {
+  return page.route(url, async (route) => {
+    await route.fetch();
+    await route.abort();
+  });
+}
+
+/** Holds these requests back until `release` is called. */
+export async function holdRequests(page: Page, url: string) {
+  let release = () => {};
+  const released = new Promise<void>((resolve) => (release = resolve));
+  await page.route(url, (route) => released.then(() => route.fallback()));
+  return { release };
+}
+
+export function failRequests(page: Page, url: string) {
+  const json = { code: 'internal', message: 'Something went wrong on our side. Try again.' };
+  return page.route(url, (route) => route.fulfill({ status: 500, json }));
+}
