@@ -1,7 +1,7 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { createApp } from './app';
+import { createHttpServer } from './httpServer';
 import { scheduleTimedJob } from './jobs/timedJob';
 import type { Parts } from './parts';
 import { createNotifier } from './push/notifier';
@@ -27,7 +27,7 @@ export async function startServer(parts: Parts): Promise<RunningServer> {
   };
 
   // Idle connections outlast a proxy's usual 60 seconds, so that it never reuses a closing one.
-  const http = createServer({ keepAliveTimeout: 65_000 }, createApp(context));
+  const http = createHttpServer({ keepAliveTimeout: 65_000 }, createApp(context));
   realtime.attach(http);
   await once(http.listen(parts.config.port, parts.config.host), 'listening');
   const timedJob = scheduleTimedJob(context);
