@@ -18,11 +18,15 @@ export function inBox(end: RideEnd, first: number): string {
   return `r.${end}_lat BETWEEN $${first + 2} AND $${first + 3} AND r.${end}_lon BETWEEN $${first + 4} AND $${first + 5}`;
 }
 
+// PostgreSQL raises an error where a product underflows, so an angle such as 1e-200 is made 0 first.
+const radians = (degrees: string): string => `radians(${degrees} + 1 - 1)`;
+
 /** core's `metersBetween`, for the database. */
 export function metersTo(end: RideEnd, first: number): string {
   const [lat, lon] = [`$${first}::float8`, `$${first + 1}::float8`];
+  const [rideLat, rideLon] = [`r.${end}_lat`, `r.${end}_lon`];
   return `round(2 * ${EARTH_RADIUS_METERS} * asin(least(1, sqrt(
-    sin(radians(r.${end}_lat - ${lat}) / 2) ^ 2 +
-    cos(radians(${lat})) * cos(radians(r.${end}_lat)) * sin(radians(r.${end}_lon - ${lon}) / 2) ^ 2
+    sin(${radians(`${rideLat} - ${lat}`)} / 2) ^ 2 +
+    cos(${radians(lat)}) * cos(${radians(rideLat)}) * sin(${radians(`${rideLon} - ${lon}`)} / 2) ^ 2
   ))) * ${DISTANCE_STEPS_PER_METER}) / ${DISTANCE_STEPS_PER_METER}`;
 }
