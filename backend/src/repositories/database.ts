@@ -6,6 +6,7 @@ import { createPool } from './pool';
 export interface Statement<Row> {
   name: string;
   text: string;
+  rowMode?: 'array';
   /** Never set: it carries the row's type to `run`. */
   row?: Row;
 }
@@ -30,6 +31,13 @@ let statementCount = 0;
 export function sql<Row extends QueryResultRow = QueryResultRow>(text: string): Statement<Row> {
   return { name: `s${++statementCount}`, text };
 }
+
+/** As `sql`, with each row as an array, which pg builds several times faster than an object. */
+export function tupleSql<Row extends unknown[]>(text: string): Statement<Row> {
+  return { ...sql<Row>(text), rowMode: 'array' };
+}
+
+const BEGIN = sql('BEGIN ISOLATION LEVEL READ COMMITTED');
 
 // SQLSTATEs for a lost connection, a read-only standby, no resources, a stuck lock and a shutdown.
 const DATABASE_IS_AWAY = /^(08|25006|25P03|53|55P03|57)/;
@@ -57,8 +65,8 @@ function explain(error: unknown): never {
 }
 
 function runOn(connection: pg.Pool | pg.PoolClient): Run {
-  return ({ name, text }, values) =>
-    connection.query({ name, text, values }).then((result) => result.rows, explain);
+  return (statement, values) =>
+    connection.query(statement, values).then((result) => result.rows, explain);
 }
 
 export function openDatabase(databaseUrl: string, logger: Logger): Database {
@@ -79,7 +87,7 @@ export function openDatabase(databaseUrl: string, logger: Logger): Database {
         sent.push(reply);
       };
       try {
-        send(client.query('BEGIN ISOLATION LEVEL READ COMMITTED').catch(explain));
+        send(run(BEGIN));
         const result = await work(run, (statement, values) => send(run(statement, values)));
         await Promise.all([...sent, client.query('COMMIT').catch(explain)]);
         client.release();

@@ -1,12 +1,12 @@
 import { isoAt, mayRideGirlsOnly, TIMING, type Segment } from '@seatfolk/core';
 import type { RideQueries } from '../store';
 import { batched } from './batching';
-import { sql, type Run, type Statement } from './database';
+import { sql, tupleSql, type Run, type Statement } from './database';
 import { RIDE_COLUMNS, toRide, type RideRow } from './rideRows';
 
 export const LOWEST_ID = '00000000-0000-0000-0000-000000000000';
 
-export const RIDES_BY_ID = sql<RideRow>(
+export const RIDES_BY_ID = tupleSql<RideRow>(
   `SELECT ${RIDE_COLUMNS} FROM rides r WHERE r.id = ANY ($1)`,
 );
 
@@ -22,7 +22,7 @@ const DRIVER_OF = 'SELECT id FROM rides WHERE driver_id = $1';
 
 function segment(rideIds: string, which: 'upcoming' | 'ended'): Statement<RideRow> {
   const [negation, beyond, direction] = which === 'ended' ? ['', '<', 'DESC'] : ['NOT', '>', 'ASC'];
-  return sql(`
+  return tupleSql(`
     SELECT ${RIDE_COLUMNS} FROM rides r
     WHERE r.id = ANY (ARRAY(${rideIds}))
       AND ${negation} r.status::text IN ('completed', 'cancelled')

@@ -1,6 +1,6 @@
 import { boxAround, isoAt, MATCH, mayRideGirlsOnly, MINUTE, TIMING } from '@seatfolk/core';
 import type { RideQueries } from '../store';
-import { sql, type Run } from './database';
+import { tupleSql, type Run } from './database';
 import { cellsIn, DESTINATION_PRECISION, PICKUP_PRECISION } from './geohash';
 import { circleValues, inBox, metersTo } from './geoSql';
 import { LOWEST_ID } from './rideLists';
@@ -9,7 +9,7 @@ import { RIDE_COLUMNS, toRide, type RideRow } from './rideRows';
 /** The person in $1 has no seat on the ride and was not removed from it. */
 const IS_OUTSIDER = `coalesce((SELECT state = 'left' FROM memberships WHERE ride_id = r.id AND user_id = $1), true)`;
 
-const SEARCH = sql<RideRow>(`
+const SEARCH = tupleSql<RideRow>(`
   SELECT ${RIDE_COLUMNS} FROM (
     SELECT r.*, row_number() OVER (
       PARTITION BY r.status
@@ -31,12 +31,12 @@ const DRIVER_COULD_ACCEPT = `
   r.needs_driver AND r.status IN ('open', 'full') AND r.car_size <= $2
   AND (r.depart_at, r.id) > ($3, $4) AND ${IS_OUTSIDER}`;
 
-const BOARD_ANYWHERE = sql<RideRow>(`
+const BOARD_ANYWHERE = tupleSql<RideRow>(`
   SELECT ${RIDE_COLUMNS} FROM rides r
   WHERE ${DRIVER_COULD_ACCEPT} ORDER BY r.depart_at, r.id LIMIT $5`);
 
 // A page from each cell, merged: the cost does not grow with the number of rides.
-const BOARD_NEARBY = sql<RideRow>(`
+const BOARD_NEARBY = tupleSql<RideRow>(`
   SELECT ${RIDE_COLUMNS} FROM unnest($6::text[]) AS cell, LATERAL (
     SELECT * FROM rides r
     WHERE r.pickup_geohash = cell AND ${DRIVER_COULD_ACCEPT}

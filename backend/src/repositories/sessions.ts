@@ -1,19 +1,19 @@
 import { isoAt } from '@seatfolk/core';
 import type { Session, SessionQueries } from '../store';
 import { batched } from './batching';
-import { sql, type Run } from './database';
+import { sql, tupleSql, type Run } from './database';
 import { toUser, USER_COLUMNS, type UserRow } from './users';
 
-type SessionRow = UserRow & { token_hash: string; expires_at: string };
+type SessionRow = [tokenHash: string, expiresAt: string, ...UserRow];
 
-const BY_TOKEN_HASH = sql<SessionRow>(`
+const BY_TOKEN_HASH = tupleSql<SessionRow>(`
   SELECT s.token_hash, s.expires_at, ${USER_COLUMNS}
   FROM sessions s JOIN users u ON u.id = s.user_id WHERE s.token_hash = ANY ($1)`);
 const CREATE = sql('INSERT INTO sessions (token_hash, user_id, expires_at) VALUES ($1, $2, $3)');
 const DELETE = sql('DELETE FROM sessions WHERE token_hash = $1');
 
-function toSession(row: SessionRow): Session {
-  return { tokenHash: row.token_hash, expiresAt: Date.parse(row.expires_at), user: toUser(row) };
+function toSession([tokenHash, expiresAt, ...user]: SessionRow): Session {
+  return { tokenHash, expiresAt: Date.parse(expiresAt), user: toUser(user) };
 }
 
 export function sessionQueries(run: Run): SessionQueries {

@@ -8,38 +8,36 @@ import {
 } from '@seatfolk/core';
 import type { Transaction, UserQueries } from '../store';
 import { batched } from './batching';
-import { sql, type Run, type Write } from './database';
+import { sql, tupleSql, type Run, type Write } from './database';
 
-export interface UserRow {
-  id: string;
-  email: string;
-  created_at: string;
-  /** Null before Profile Setup, and then so is the rest of the profile. */
-  name: string | null;
-  phone: string;
-  whatsapp: boolean;
-  gender: Gender;
-  role: Role;
-  vehicle: Vehicle | null;
-  push_enabled: boolean;
-}
+/** In the order of `USER_COLUMNS`. Before Profile Setup the name is null, as is all the profile. */
+export type UserRow = [
+  id: string,
+  email: string,
+  createdAt: string,
+  name: string | null,
+  phone: string,
+  whatsapp: boolean,
+  gender: Gender,
+  role: Role,
+  vehicle: Vehicle | null,
+  pushEnabled: boolean,
+];
 
 export const USER_COLUMNS =
   'u.id, u.email, u.created_at, u.name, u.phone, u.whatsapp, u.gender, u.role, u.vehicle, u.push_enabled';
 
 export function toUser(row: UserRow): User {
-  const { id, email, name, phone, whatsapp, gender, role, vehicle } = row;
+  const [id, email, createdAt, name, phone, whatsapp, gender, role, vehicle, pushEnabled] = row;
   const profile =
-    name === null
-      ? null
-      : { name, phone, whatsapp, gender, role, vehicle, pushEnabled: row.push_enabled };
-  return { id, email, createdAt: row.created_at, profile };
+    name === null ? null : { name, phone, whatsapp, gender, role, vehicle, pushEnabled };
+  return { id, email, createdAt, profile };
 }
 
-const USERS_BY_ID = sql<UserRow>(`SELECT ${USER_COLUMNS} FROM users u WHERE id = ANY ($1)`);
+const USERS_BY_ID = tupleSql<UserRow>(`SELECT ${USER_COLUMNS} FROM users u WHERE id = ANY ($1)`);
 
 // The update changes nothing; it makes RETURNING give the row that was already there.
-const FIND_OR_CREATE = sql<UserRow>(`
+const FIND_OR_CREATE = tupleSql<UserRow>(`
   INSERT INTO users AS u (email, id, created_at) VALUES ($1, $2, $3)
   ON CONFLICT (email) DO UPDATE SET created_at = u.created_at
   RETURNING ${USER_COLUMNS}`);
@@ -65,7 +63,7 @@ export function userQueries(run: Run): UserQueries {
 }
 
 // NO KEY lets other transactions' foreign keys to this user pass, which would otherwise deadlock.
-const LOCK_USER = sql<UserRow>(
+const LOCK_USER = tupleSql<UserRow>(
   `SELECT ${USER_COLUMNS} FROM users u WHERE id = $1 FOR NO KEY UPDATE`,
 );
 
