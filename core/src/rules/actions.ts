@@ -122,7 +122,8 @@ function unseat(ride: RideRecord, userId: string, state: 'left' | 'removed'): Re
   return withMembership(ride, { ...membership, state });
 }
 
-function replan(ride: RideRecord, actor: Actor, wanted: Partial<RidePlan>, now: number): Revision {
+/** The input checks that need the saved ride: a field sent with its present value is exempt. */
+function checkEdit(ride: RideRecord, actor: Actor, wanted: Partial<RidePlan>, now: number): void {
   const changes = planChanges(ride, wanted);
   const plan = { ...ride, ...changes };
 
@@ -134,7 +135,11 @@ function replan(ride: RideRecord, actor: Actor, wanted: Partial<RidePlan>, now: 
   if (tooShort) fields.destination = tooShort;
   if (lateOrEarly || tooShort) throw new RefusalError(invalidFields(fields));
   enforce(girlsOnlyRefusal(changes.girlsOnly, actor.profile));
+}
 
+function replan(ride: RideRecord, wanted: Partial<RidePlan>): Revision {
+  const changes = planChanges(ride, wanted);
+  const plan = { ...ride, ...changes };
   const locks = planLocks({ ...ride, memberCount: joinedMembers(ride).length });
   const locked = PLAN_FIELDS.find((field) => field in changes && locks[field]);
   const reason = locked ? locks[locked] : capacityProblem(plan, ride.seatsTaken);
@@ -142,7 +147,7 @@ function replan(ride: RideRecord, actor: Actor, wanted: Partial<RidePlan>, now: 
   return changes;
 }
 
-function revisionFor(action: RideAction, ride: RideRecord, actor: Actor, now: number): Revision {
+function revisionFor(action: RideAction, ride: RideRecord, actor: Actor): Revision {
   switch (action.type) {
     case 'join':
     case 'party':
@@ -152,7 +157,7 @@ function revisionFor(action: RideAction, ride: RideRecord, actor: Actor, now: nu
     case 'remove':
       return unseat(ride, action.userId, 'removed');
     case 'edit':
-      return replan(ride, actor, action.plan, now);
+      return replan(ride, action.plan);
     case 'cancel':
       return { status: 'cancelled' };
     case 'accept': {
@@ -178,6 +183,7 @@ export function applyAction(
   const view = viewOf(ride, actor, now);
   if (!view) throw new RefusalError(NOT_AVAILABLE);
   if (isRepeat(action, ride, view, actor)) return ride;
+  if (action.type === 'edit') checkEdit(ride, actor, action.plan, now);
   enforce(whyNot(action.type, view, actor.profile, now));
-  return revise(ride, revisionFor(action, ride, actor, now), now);
+  return revise(ride, revisionFor(action, ride, actor), now);
 }

@@ -7,9 +7,11 @@ export type Revision = Partial<Omit<RideRecord, 'seatsTaken' | 'updatedAt' | 'en
 
 /** Every change goes through here, so the seat count and status are derived and never adjusted. */
 export function revise(ride: RideRecord, revision: Revision, now: number): RideRecord {
-  const next = { ...ride, ...revision, updatedAt: isoAt(now) };
+  // The app tells the newer of two copies by this, so it rises even when servers' clocks differ.
+  const updatedAt = isoAt(Math.max(now, Date.parse(ride.updatedAt) + 1));
+  const next = { ...ride, ...revision, updatedAt };
   next.seatsTaken = joinedMembers(next).reduce((sum, member) => sum + member.partySize, 0);
   if (isWaiting(next.status)) next.status = waitingStatus(next, next.driver !== null);
-  if (hasEnded(next.status)) next.endedAt ??= next.updatedAt;
+  if (hasEnded(next.status)) next.endedAt ??= isoAt(now);
   return next;
 }
