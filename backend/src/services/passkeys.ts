@@ -1,5 +1,7 @@
 import {
   isoAt,
+  parse,
+  passkeyIdSchema,
   refusal,
   RefusalError,
   TIMING,
@@ -26,7 +28,7 @@ const PASSKEY_INVALID = refusal('passkey_invalid', 'That passkey was not accepte
 interface Expectations {
   expectedRPID: string;
   expectedOrigin: string[];
-  expectedChallenge(challenge: string): Promise<boolean>;
+  expectedChallenge(challenge: unknown): Promise<boolean>;
 }
 
 function relyingPartyId(config: Config): string {
@@ -46,7 +48,9 @@ function expectations({ config, store, clock }: Context, userId: string | null):
       ...config.browserOrigins,
       ...config.androidCertificates.map(androidOrigin),
     ],
-    expectedChallenge: (challenge) => store.passkeys.takeChallenge(challenge, userId, clock()),
+    // The library hands on whatever JSON the client put there.
+    expectedChallenge: async (challenge) =>
+      typeof challenge === 'string' && store.passkeys.takeChallenge(challenge, userId, clock()),
   };
 }
 
@@ -93,7 +97,8 @@ export async function addPasskey(
       ...expectations(context, userId),
     });
     if (!registrationInfo) return null;
-    const { id, publicKey, counter } = registrationInfo.credential;
+    const { publicKey, counter } = registrationInfo.credential;
+    const { id } = parse(passkeyIdSchema, registrationInfo.credential);
     return context.store.passkeys.add({
       id,
       userId,
@@ -123,7 +128,7 @@ export function signInWithPasskey(
 ): Promise<SignIn> {
   const { store } = context;
   return orRefuse(async () => {
-    const credential = await store.passkeys.byId(response.id);
+    const credential = await store.passkeys.byId(parse(passkeyIdSchema, response).id);
     if (!credential) return null;
     const { verified, authenticationInfo } = await verifyAuthenticationResponse({
       response,
