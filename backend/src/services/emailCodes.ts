@@ -12,20 +12,17 @@ import {
 import type { Context } from './context';
 import { startSession } from './sessions';
 
+// Mail queues up behind a silent server, and the app stops waiting for a reply after 10 seconds.
+const MAIL_DEADLINE_MS = 8000;
+const MAIL_IS_AWAY = refusal('unavailable', 'We could not send the email. Try again in a moment.');
+
 // Keyed, because a plain hash of six digits is undone by trying all million.
 function hashCode({ config }: Context, email: string, code: string): string {
   return createHmac('sha256', config.authSecret).update(`${email} ${code}`).digest('base64url');
 }
 
-export async function mailCode(context: Context, email: string): Promise<void> {
-  const { store, mailer, clock } = context;
-  const slot = await store.codes.reserve(email, clock());
-  if ('oldestRequestAt' in slot) {
-    const retryAfterMs = slot.oldestRequestAt + HOUR - clock();
-    const message = `Too many codes for this email. Try again in ${Math.ceil(retryAfterMs / MINUTE)} min.`;
-    throw new RefusalError(refusal('rate_limited', message), { retryAfterMs });
-  }
-
+async function deliverCode(context: Context, email: string, slotId: string): Promise<void> {
+  const { store, mailer } = context;
   const code = String(randomInt(10 ** LIMITS.codeDigits)).padStart(LIMITS.codeDigits, '0');
   try {
     await mailer.send({
@@ -39,13 +36,28 @@ export async function mailCode(context: Context, email: string): Promise<void> {
     });
   } catch (cause) {
     // A code that never left uses up no request, and the one before it keeps working.
-    await store.codes.discard(slot.id);
-    throw new RefusalError(
-      refusal('unavailable', 'We could not send the email. Try again in a moment.'),
-      { cause },
-    );
+    await store.codes.discard(slotId);
+    throw new RefusalError(MAIL_IS_AWAY, { cause });
   }
-  await store.codes.activate(slot.id, hashCode(context, email, code));
+  await store.codes.activate(slotId, hashCode(context, email, code));
+}
+
+export async function mailCode(context: Context, email: string): Promise<void> {
+  const { store, clock } = context;
+  const slot = await store.codes.reserve(email, clock());
+  if ('oldestRequestAt' in slot) {
+    const retryAfterMs = slot.oldestRequestAt + HOUR - clock();
+    const message = `Too many codes for this email. Try again in ${Math.ceil(retryAfterMs / MINUTE)} min.`;
+    throw new RefusalError(refusal('rate_limited', message), { retryAfterMs });
+  }
+
+  // The delivery goes on past the deadline, so a mail that is merely late still holds a good code.
+  await new Promise<void>((resolve, reject) => {
+    const deadline = setTimeout(() => reject(new RefusalError(MAIL_IS_AWAY)), MAIL_DEADLINE_MS);
+    deliverCode(context, email, slot.id)
+      .finally(() => clearTimeout(deadline))
+      .then(resolve, reject);
+  });
 }
 
 export async function redeemCode(context: Context, email: string, code: string): Promise<SignIn> {
