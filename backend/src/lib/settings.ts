@@ -10,8 +10,11 @@ const optional = yup
 function url(...protocols: string[]): typeof required {
   return required.test(
     'url',
-    `\${path} must be an address that starts with ${protocols.map((name) => `${name}://`).join(' or ')}.`,
-    (value) => protocols.some((name) => value?.startsWith(`${name}://`)),
+    `\${path} must be a valid address that starts with ${protocols.map((name) => `${name}://`).join(' or ')}.`,
+    (value = '') =>
+      protocols.some((name) => value.startsWith(`${name}://`)) &&
+      // The address of a Unix socket may leave the host out.
+      URL.canParse(value.replace('@/', '@localhost/')),
   );
 }
 
@@ -41,9 +44,7 @@ export const serverSettings = yup.object({
   SMTP_URL: url('smtp', 'smtps'),
   MAIL_FROM: required,
   AUTH_SECRET: required.min(32, '${path} must be at least 32 characters long.'),
-  PUBLIC_URL: url('https', 'http').test('parses', '${path} is not a valid address.', (value) =>
-    URL.canParse(value ?? ''),
-  ),
+  PUBLIC_URL: url('https', 'http'),
   PORT: wholeNumber(0, 4000, 65535),
   HOST: optional,
   TRUST_PROXY: wholeNumber(0, 0),
