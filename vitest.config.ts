@@ -1,7 +1,5 @@
 import { defineConfig } from 'vitest/config';
 
-const PROCESS_TESTS = 'test/api/processes/*.test.ts';
-
 export default defineConfig({
   test: {
     testTimeout: 90_000,
@@ -10,24 +8,17 @@ export default defineConfig({
     // A server opens up to 20 connections and PostgreSQL allows 100 by default, so few run at once.
     projects: [
       {
-        extends: true,
-        test: {
-          name: 'in-process',
-          include: ['{core,backend,mobile-app,scripts,dev,test}/**/*.test.ts'],
-          exclude: ['**/node_modules/**', PROCESS_TESTS],
-          maxWorkers: 2,
-          sequence: { groupOrder: 1 },
-        },
+        name: 'unit',
+        include: ['{core,backend,mobile-app,scripts,dev,test}/**/*.test.ts'],
+        exclude: ['**/node_modules/**', 'test/api/**'],
+        maxWorkers: 2,
       },
-      {
-        extends: true,
-        test: {
-          name: 'production-build',
-          include: [PROCESS_TESTS],
-          maxWorkers: 1,
-          sequence: { groupOrder: 2 },
-        },
-      },
-    ],
+      // Not isolated, so that the server is loaded once for each worker and not for each file.
+      { name: 'in-process', include: ['test/api/*.test.ts'], maxWorkers: 3, isolate: false },
+      { name: 'production-build', include: ['test/api/processes/*.test.ts'], maxWorkers: 1 },
+    ].map((project, index) => ({
+      extends: true,
+      test: { ...project, sequence: { groupOrder: index + 1 } },
+    })),
   },
 });

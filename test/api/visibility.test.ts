@@ -164,11 +164,12 @@ onBothStores('who sees what', (world) => {
     'phones and the plate go 24 hours after a ride is %s',
     async (status) => {
       const scene = await stage(world, status);
+      const endedAt = world.clock.in(0);
       // A later write to the ride must not start the 24 hours again.
       world.clock.advance(HOUR);
       await ok(scene.removed.deleteAccount());
       for (const person of [scene.creator, scene.member, scene.driver]) {
-        world.clock.set(scene.ride.updatedAt, DAY);
+        world.clock.set(endedAt, DAY);
         await expectEverywhere(person, scene, 'phones', ['history']);
         world.clock.advance(1);
         await expectEverywhere(person, scene, 'names', ['history']);

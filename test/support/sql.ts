@@ -1,5 +1,6 @@
 import pg from 'pg';
 import { expect, onTestFinished } from 'vitest';
+import { createThrowawayDatabase, type ThrowawayDatabase } from '../../dev/database';
 
 async function connect(databaseUrl: string): Promise<pg.Client> {
   const client = new pg.Client({ connectionString: databaseUrl, application_name: 'test' });
@@ -23,6 +24,14 @@ export async function runSql(databaseUrl: string, text: string, values?: unknown
   }
 }
 
+/** No test crashes PostgreSQL itself, so commits need not wait for a busy disk. */
+export async function createTestDatabase(): Promise<ThrowawayDatabase> {
+  const database = await createThrowawayDatabase();
+  const name = pg.escapeIdentifier(new URL(database.url).pathname.slice(1));
+  await runSql(database.url, `ALTER DATABASE ${name} SET synchronous_commit = off`);
+  return database;
+}
+
 /** Every row of every table, as text. */
 export async function dumpOf(databaseUrl: string): Promise<string> {
   const client = await openConnection(databaseUrl);
@@ -44,11 +53,13 @@ export async function holdRideLock(databaseUrl: string, ride: { id: string }) {
   await client.query('SELECT FROM rides WHERE id = $1 FOR UPDATE', [ride.id]);
   return {
     release: () => client.query('ROLLBACK'),
-    async isAwaited() {
-      const waiting = await client.query(
-        'SELECT FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY (pg_blocking_pids(pid))',
+    /** How many of this database's connections are waiting for a lock. */
+    async waiting(): Promise<number> {
+      await client.query('SELECT pg_stat_clear_snapshot()');
+      const { rows } = await client.query(
+        `SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`,
       );
-      return waiting.rows.length > 0;
+      return rows.length;
     },
   };
 }

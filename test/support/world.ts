@@ -1,11 +1,12 @@
 import { afterAll, beforeAll, beforeEach, describe, onTestFinished } from 'vitest';
 import { createLogger } from '../../backend/src/lib/logger';
-import { createThrowawayDatabase, type ThrowawayDatabase } from '../../dev/database';
+import type { ThrowawayDatabase } from '../../dev/database';
 import { startStack, type Stack, type StackOptions } from '../../dev/stack';
 import { createFakeClock, DAY, type FakeClock } from '../fakes/clock';
 import { send } from './http';
 import { peopleFrom } from './people';
 import { Person } from './person';
+import { createTestDatabase } from './sql';
 
 const FIRST_MORNING = '2031-03-03T10:00:00.000Z';
 
@@ -42,21 +43,23 @@ export interface World extends TestServer {
 }
 
 /** A server in this process for the tests of one `describe`. It is filled in before they run. */
-export function useWorld(storeName: StoreName, options?: Options): World {
+export function setUpWorld(storeName: StoreName, options?: Options): World {
   const world = {} as World;
   const clock = createFakeClock(FIRST_MORNING);
   let database: ThrowawayDatabase | undefined;
   let testsStarted = 0;
 
   beforeAll(async () => {
-    if (storeName === 'postgres') database = await createThrowawayDatabase();
+    if (storeName === 'postgres') database = await createTestDatabase();
     const storage = database ? { databaseUrl: database.url } : 'memory';
     Object.assign(world, inhabit(await start(storage, clock, options), clock));
     world.databaseUrl = database?.url ?? '';
     world.anotherServer = async (own) => {
       const stack = await start(own?.storage ?? storage, clock, own);
-      onTestFinished(stack.stop);
-      return inhabit(stack, clock);
+      let stopping: Promise<void> | undefined;
+      const stop = () => (stopping ??= stack.stop());
+      onTestFinished(stop);
+      return inhabit({ ...stack, stop }, clock);
     };
   });
 
@@ -72,6 +75,6 @@ export function useWorld(storeName: StoreName, options?: Options): World {
 
 export function onBothStores(title: string, tests: (world: World) => void, options?: Options) {
   describe.each(['postgres', 'memory'] as const)(`${title}, on %s`, (storeName) =>
-    tests(useWorld(storeName, options)),
+    tests(setUpWorld(storeName, options)),
   );
 }
