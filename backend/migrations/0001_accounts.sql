@@ -33,7 +33,7 @@ CREATE TABLE sign_in_codes (
   used boolean NOT NULL DEFAULT false,
   created_at timestamptz NOT NULL
 );
-CREATE INDEX ON sign_in_codes (email, id);
+CREATE INDEX ON sign_in_codes (email);
 
 CREATE TABLE passkeys (
   id text PRIMARY KEY,

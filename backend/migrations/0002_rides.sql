@@ -52,8 +52,8 @@ CREATE INDEX rides_search
 CREATE INDEX rides_wanting_driver
   ON rides (pickup_geohash, depart_at, id, pickup_lat, pickup_lon, car_size)
   WHERE needs_driver AND status IN ('open', 'full');
-CREATE INDEX rides_not_ended ON rides (depart_at, id)
-  WHERE status IN ('open', 'full', 'driver_assigned', 'in_progress');
+-- Not by status: a search planned while the table is small would then prefer it to rides_search.
+CREATE INDEX rides_not_ended ON rides (depart_at, id) WHERE ended_at IS NULL;
 CREATE INDEX rides_by_creator ON rides (creator_id, status);
 CREATE INDEX rides_by_driver ON rides (driver_id, depart_at, id) WHERE driver_id IS NOT NULL;
 CREATE UNIQUE INDEX one_held_ride_per_driver ON rides (driver_id)

@@ -12,7 +12,7 @@ export const RIDES_BY_ID = tupleSql<RideRow>(
 
 const OVERDUE = sql<{ id: string }>(`
   SELECT id FROM rides
-  WHERE status IN ('open', 'full', 'driver_assigned', 'in_progress')
+  WHERE ended_at IS NULL AND status NOT IN ('completed', 'cancelled')
     AND depart_at <= $1 AND (status <> 'in_progress' OR depart_at <= $2)
   ORDER BY depart_at`);
 

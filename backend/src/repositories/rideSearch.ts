@@ -33,7 +33,7 @@ const DRIVER_COULD_ACCEPT = `
 
 const BOARD_ANYWHERE = tupleSql<RideRow>(`
   SELECT ${RIDE_COLUMNS} FROM rides r
-  WHERE ${DRIVER_COULD_ACCEPT} ORDER BY r.depart_at, r.id LIMIT $5`);
+  WHERE r.ended_at IS NULL AND ${DRIVER_COULD_ACCEPT} ORDER BY r.depart_at, r.id LIMIT $5`);
 
 // A page from each cell, merged: the cost does not grow with the number of rides.
 const BOARD_NEARBY = tupleSql<RideRow>(`
