@@ -22,7 +22,7 @@ export function createPostgresStore(databaseUrl: string, logger: Logger): Store 
     passkeys: passkeyQueries(database.run),
     transaction: (work) =>
       database.transaction((run, write) =>
-        work({ ...userWrites(run, write), ...rideWrites(run, write) }),
+        work(Object.assign(userWrites(run, write), rideWrites(run, write))),
       ),
     purge: (now) => purge(database.run, now),
     async ping() {

@@ -5,6 +5,7 @@ import { cellOf, DESTINATION_PRECISION, PICKUP_PRECISION } from './geohash';
 import { RIDES_BY_ID } from './rideLists';
 import { toRide } from './rideRows';
 
+const RIDE_EXISTS = sql('SELECT FROM rides WHERE id = $1');
 const LOCK_RIDE = sql('SELECT FROM rides WHERE id = $1 FOR NO KEY UPDATE');
 
 const LOCK_RIDES_OF_USER = sql<{ id: string }>(`
@@ -88,7 +89,11 @@ export function rideWrites(run: Run, write: Write): RideWrites {
       return readRides(locked.map(({ id }) => id));
     },
 
-    readRide: async (rideId) => (await readRides([rideId]))[0] ?? null,
+    // A new ride's id is almost never saved yet, and the short statement says so at half the cost.
+    async readRide(rideId) {
+      const exists = (await run(RIDE_EXISTS, [rideId])).length > 0;
+      return exists ? ((await readRides([rideId]))[0] ?? null) : null;
+    },
 
     countWaitingRides: async (creatorId) => (await run(COUNT_WAITING, [creatorId]))[0]?.count ?? 0,
 
