@@ -82,17 +82,10 @@ const SEED_RIDES: SeedRide[] = [
 
 /** Makes the test logins, and posts each seed ride again unless the last one is still well ahead. */
 export async function seed(stack: Stack): Promise<void> {
-  const tokens = new Map<Login, string>();
-  for (const login of Object.values(LOGINS)) tokens.set(login, (await stack.signIn(login)).token);
+  for (const login of Object.values(LOGINS)) await stack.signIn(login);
 
   async function call<Reply>(login: Login, path: string, body?: object): Promise<Reply> {
-    const response = await fetch(stack.url + path, {
-      method: body ? 'POST' : 'GET',
-      headers: { authorization: `Bearer ${tokens.get(login)}`, 'content-type': 'application/json' },
-      body: JSON.stringify(body),
-    });
-    if (!response.ok) throw new Error(await response.text());
-    return (await response.json()) as Reply;
+    return stack.call((await stack.signIn(login)).token, body ? 'POST' : 'GET', path, body);
   }
 
   async function post({ creator, departsIn, plan, joiner }: SeedRide): Promise<void> {

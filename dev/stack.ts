@@ -28,6 +28,8 @@ export interface Stack extends RunningServer, Pick<Parts, 'store'> {
   push: FakePushGateway;
   /** Signs someone in without a code, making their account and profile if they have none. */
   signIn(login: Login): Promise<SignIn>;
+  /** Calls the API, and throws if it refuses. */
+  call<Reply>(token: string, method: string, path: string, body?: object): Promise<Reply>;
 }
 
 /** The real server, with the stand-ins handed in. */
@@ -64,9 +66,10 @@ export async function startStack({ storage, config, parts, log }: StackOptions):
     },
   });
 
+  const url = `http://127.0.0.1:${server.port}`;
   return {
     ...server,
-    url: `http://127.0.0.1:${server.port}`,
+    url,
     store,
     mailbox,
     push,
@@ -76,6 +79,13 @@ export async function startStack({ storage, config, parts, log }: StackOptions):
         { store, clock },
         user.profile ? user : await saveProfile({ store }, user.id, profile),
       );
+    },
+    async call(token, method, path, body) {
+      const headers = { authorization: `Bearer ${token}`, 'content-type': 'application/json' };
+      const response = await fetch(url + path, { method, headers, body: JSON.stringify(body) });
+      const text = await response.text();
+      if (!response.ok) throw new Error(text);
+      return text && JSON.parse(text);
     },
     async stop() {
       await server.stop();

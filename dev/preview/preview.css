@@ -9,6 +9,12 @@ aside {
   display: none;
 }
 
+/* On a phone a covered screen keeps its layout. Here it would shrink to nothing, and its lists would lose their place. */
+#root [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  content-visibility: hidden;
+}
+
 @media (min-width: 820px) {
   html {
     background: #17171a;

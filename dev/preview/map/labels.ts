@@ -1,5 +1,4 @@
-import type { Place } from '@seatfolk/core';
-import { allPlaces } from '@seatfolk/mobile-app/services/places/catalogue';
+import { eachPlace } from '@seatfolk/mobile-app/services/places/catalogue';
 import { toPixel, type Pixel, type Viewport } from './viewport';
 
 const LETTER_WIDTH = 6.6;
@@ -11,20 +10,14 @@ export interface Label extends Pixel {
   text: string;
 }
 
-let byImportance: Place[] | undefined;
-
 /** The most important names in view that collide with neither each other nor the pins. */
 export function labelsIn(view: Viewport, pins: Pixel[]): Label[] {
-  byImportance ??= allPlaces()
-    .filter(({ place }) => place.label.length <= LONGEST_NAME)
-    .sort((a, b) => b.importance - a.importance)
-    .map(({ place }) => place);
-
   const taken = pins.map((pin) => ({ ...pin, halfWidth: 10 }));
   const labels: Label[] = [];
   const latitudeInView = view.height / 2 / view.zoom;
-  for (const place of byImportance) {
-    if (Math.abs(place.lat - view.lat) > latitudeInView) continue;
+  for (const { place } of eachPlace()) {
+    if (Math.abs(place.lat - view.lat) > latitudeInView || place.label.length > LONGEST_NAME)
+      continue;
     const { x, y } = toPixel(view, place);
     const halfWidth = (place.label.length * LETTER_WIDTH) / 2 + 6;
     // The bottom strip is left to the scale and the distance badge.

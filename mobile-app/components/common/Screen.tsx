@@ -1,4 +1,4 @@
-import { useContext, type ReactNode, type Ref } from 'react';
+import { useContext, useDeferredValue, type ReactNode, type Ref } from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -35,6 +35,11 @@ export function Page({
   );
 }
 
+/** Lets a screen's title answer the tap at once, and draws the rest without blocking touches. */
+function AfterFirstFrame({ children }: { children: ReactNode }): ReactNode {
+  return useDeferredValue(true, false) && children;
+}
+
 interface ScreenProps {
   title: string;
   children: ReactNode;
@@ -62,7 +67,7 @@ export function TabScreen({
   return (
     <Page aboveTabs>
       <LargeTitle {...heading} />
-      {children}
+      <AfterFirstFrame>{children}</AfterFirstFrame>
     </Page>
   );
 }
@@ -84,7 +89,7 @@ export function InnerScreen({
         </Text>
         <View style={[styles.side, styles.trailing]}>{actions}</View>
       </View>
-      {children}
+      <AfterFirstFrame>{children}</AfterFirstFrame>
     </Page>
   );
 }

@@ -1,11 +1,13 @@
 import type { Place } from '@seatfolk/core';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { PlaceKind, Suggestion } from '../../services/places/types';
 import { SectionLabel } from '../common/Field';
 import type { IconName } from '../common/Icon';
 import { ActionRow } from '../common/Rows';
 import { StateMessage } from '../common/StateMessage';
+
+const ROWS_ABOVE_KEYBOARD = 3;
 
 const KIND_ICONS: Record<PlaceKind, IconName> = {
   airport: 'airplane',
@@ -44,6 +46,8 @@ export function Suggestions({
   suggestions,
   onPick,
 }: Props & { suggestions: Suggestion[] }): ReactNode {
+  // The rest start under the keyboard, so they can wait a frame.
+  const count = useDeferredValue(Infinity, ROWS_ABOVE_KEYBOARD);
   if (suggestions.length === 0) {
     return (
       <StateMessage
@@ -56,7 +60,7 @@ export function Suggestions({
   return (
     <View>
       <SectionLabel>Suggestions</SectionLabel>
-      {suggestions.map(({ place, kind, area }, position) => (
+      {suggestions.slice(0, count).map(({ place, kind, area }, position) => (
         // Keyed by position, so that each keystroke reuses the rows.
         <ActionRow
           key={position}

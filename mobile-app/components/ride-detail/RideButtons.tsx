@@ -7,7 +7,7 @@ import {
   type ActionName,
   type Ride,
 } from '@seatfolk/core';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDevice } from '../../context/DeviceContext';
 import { useActor } from '../../context/SessionContext';
@@ -42,7 +42,7 @@ interface Props {
 }
 
 /** The actions that core's rules allow this person now. */
-export function RideButtons({ ride, now, onChoose }: Props): ReactNode {
+export const RideButtons = memo(function RideButtons({ ride, now, onChoose }: Props): ReactNode {
   const { profile } = useActor();
   const { uses24HourClock } = useDevice();
   const isOnline = useIsOnline();
@@ -88,7 +88,7 @@ export function RideButtons({ ride, now, onChoose }: Props): ReactNode {
       </View>
     </ActionBar>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap-reverse', gap: space.sm },
