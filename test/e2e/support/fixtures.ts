@@ -20,15 +20,7 @@ const NETWORK_NOISE = /^(Failed to load resource|WebSocket connection to)/;
 /** What other people do, straight through the API. */
 function apiOf({ stack }: Site) {
   async function call(login: Login, method: string, path: string, body?: object) {
-    const { token } = await stack.signIn(login);
-    const response = await fetch(stack.url + path, {
-      method,
-      headers: { authorization: `Bearer ${token}`, 'content-type': 'application/json' },
-      body: JSON.stringify(body),
-    });
-    const text = await response.text();
-    expect(response.ok, text).toBe(true);
-    return text && JSON.parse(text);
+    return stack.call((await stack.signIn(login)).token, method, path, body);
   }
   return {
     call,
