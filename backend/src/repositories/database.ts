@@ -32,7 +32,7 @@ export function sql<Row extends QueryResultRow = QueryResultRow>(text: string): 
   return { name: `s${++statementCount}`, text };
 }
 
-/** As `sql`, with each row as an array, which pg builds several times faster than an object. */
+/** As `sql`, with each row as an array, which pg builds faster than an object. */
 export function tupleSql<Row extends unknown[]>(text: string): Statement<Row> {
   return { ...sql<Row>(text), rowMode: 'array' };
 }

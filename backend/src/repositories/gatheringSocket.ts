@@ -2,7 +2,7 @@ import { Socket } from 'node:net';
 
 /**
  * Sends the statements of one tick in one packet. pg flushes each pipelined statement by itself,
- * and a system call and a wake-up for each cost more than most of the statements do.
+ * which costs a system call here and a wake-up in PostgreSQL for each.
  */
 export class GatheringSocket extends Socket {
   override uncork(): void {
