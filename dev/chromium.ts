@@ -13,6 +13,7 @@ export function chromiumLaunchOptions(): LaunchOptions {
   return {
     executablePath,
     args: [
+      '--disable-gpu',
       '--disable-quic',
       '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1',
     ],

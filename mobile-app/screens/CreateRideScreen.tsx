@@ -6,7 +6,7 @@ import {
   type SearchQuery,
 } from '@seatfolk/core';
 import { useMutation } from '@tanstack/react-query';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { InnerScreen } from '../components/common/Screen';
 import { JoinInsteadSheet } from '../components/ride-form/JoinInsteadSheet';
@@ -19,7 +19,7 @@ import {
 import { useDevice } from '../context/DeviceContext';
 import { useSession } from '../context/SessionContext';
 import { useToast } from '../context/ToastContext';
-import type { ScreenProps } from '../navigation/routes';
+import { useStack, type ScreenProps } from '../navigation/routes';
 import { outcomeIsUnknown } from '../services/api/client';
 import { defaultDeparture } from '../utils/departure';
 import { showRefusal } from '../utils/formErrors';
@@ -46,12 +46,13 @@ function searchFor({ pickup, destination, departAt, partySize }: CheckedRide): S
   return { pickup, destination, time: departAt, seats: partySize };
 }
 
-export function CreateRideScreen({ navigation, route }: ScreenProps<'CreateRide'>): ReactNode {
+const Creator = memo(function Creator({ from }: { from?: SearchQuery<Place> }): ReactNode {
+  const navigation = useStack();
   const device = useDevice();
   const { api, rideChanges } = useSession();
   const toast = useToast();
   // One id for the life of the form makes a second tap or a retry the same ride.
-  const [start] = useState(() => startingValues(device.newUuid(), route.params?.from));
+  const [start] = useState(() => startingValues(device.newUuid(), from));
   const form = useRideForm(start);
   const [offer, setOffer] = useState<{ wanted: CheckedRide; matches: Match[] } | null>(null);
 
@@ -87,7 +88,7 @@ export function CreateRideScreen({ navigation, route }: ScreenProps<'CreateRide'
   }
 
   return (
-    <InnerScreen title="Create ride">
+    <>
       <RideForm
         form={form}
         busy={lookUp.isPending || saving.isPending}
@@ -106,6 +107,14 @@ export function CreateRideScreen({ navigation, route }: ScreenProps<'CreateRide'
           onClose={() => setOffer(null)}
         />
       )}
+    </>
+  );
+});
+
+export function CreateRideScreen({ route }: ScreenProps<'CreateRide'>): ReactNode {
+  return (
+    <InnerScreen title="Create ride">
+      <Creator from={route.params?.from} />
     </InnerScreen>
   );
 }

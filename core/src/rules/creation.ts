@@ -17,7 +17,7 @@ export function confirmRepeatedCreate(saved: RideRecord, request: NewRide, actor
 }
 
 export function openRide(
-  { partySize, ...plan }: Required<NewRide>,
+  { id, partySize, ...plan }: Required<NewRide>,
   creator: Actor,
   facts: { now: number; waitingRides: number },
 ): RideRecord {
@@ -35,6 +35,7 @@ export function openRide(
 
   const createdAt = isoAt(facts.now);
   return {
+    id,
     ...plan,
     creatorId: creator.id,
     status: waitingStatus({ ...plan, seatsTaken: partySize }, false),

@@ -1,4 +1,4 @@
-import { useContext, useDeferredValue, type ReactNode, type Ref } from 'react';
+import { useContext, type ReactNode, type Ref } from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -11,6 +11,7 @@ import { SessionContext } from '../../context/SessionContext';
 import { layout } from '../../design-system/layout';
 import { colors, space, TOUCH_TARGET } from '../../design-system/tokens';
 import { useStack } from '../../navigation/routes';
+import { AfterFirstFrame } from './AfterFirstFrame';
 import { IconButton } from './IconButton';
 import { OfflineBanner } from './OfflineBanner';
 import { Text } from './Text';
@@ -33,11 +34,6 @@ export function Page({
       </KeyboardAvoidingView>
     </View>
   );
-}
-
-/** Lets a screen's title answer the tap at once, and draws the rest without blocking touches. */
-function AfterFirstFrame({ children }: { children: ReactNode }): ReactNode {
-  return useDeferredValue(true, false) && children;
 }
 
 interface ScreenProps {

@@ -3,6 +3,7 @@ import { Keyboard, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout } from '../../design-system/layout';
 import { colors, radius, space } from '../../design-system/tokens';
+import { AfterFirstFrame } from './AfterFirstFrame';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -42,13 +43,15 @@ export function Sheet({ title, children, buttons, onClose }: Props): ReactNode {
             </Text>
             <IconButton icon="close" label="Close" color="textMuted" onPress={onClose} />
           </View>
-          <ScrollView
-            style={styles.scroller}
-            contentContainerStyle={[layout.stack, layout.gutters]}
-          >
-            {children}
-          </ScrollView>
-          {buttons !== undefined && <View style={styles.buttons}>{buttons}</View>}
+          <AfterFirstFrame>
+            <ScrollView
+              style={styles.scroller}
+              contentContainerStyle={[layout.stack, layout.gutters]}
+            >
+              {children}
+            </ScrollView>
+            {buttons !== undefined && <View style={styles.buttons}>{buttons}</View>}
+          </AfterFirstFrame>
         </View>
       </View>
     </Modal>

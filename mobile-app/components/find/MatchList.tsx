@@ -5,7 +5,7 @@ import {
   type Place,
   type SearchQuery,
 } from '@seatfolk/core';
-import { useCallback, useMemo, type ReactNode } from 'react';
+import { memo, useCallback, useMemo, type ReactNode } from 'react';
 import { useCommitments, useMatches } from '../../hooks/useRides';
 import { ridesIn } from '../../services/cache/rideCache';
 import { Loaded } from '../common/Loaded';
@@ -15,7 +15,11 @@ import { matchTags } from '../ride/tags';
 import { section, TripList } from '../ride/TripList';
 import { TripMap } from '../ride/TripMap';
 
-export function MatchList({ search }: { search: SearchQuery<Place> }): ReactNode {
+export const MatchList = memo(function MatchList({
+  search,
+}: {
+  search: SearchQuery<Place>;
+}): ReactNode {
   const query = useMatches(search);
   const tagsOf = useCallback((match: Match) => matchTags(match, search), [search]);
   const otherRoutes = useMemo(() => ridesIn(query.data), [query.data]);
@@ -53,4 +57,4 @@ export function MatchList({ search }: { search: SearchQuery<Place> }): ReactNode
       {(rows.length > 0 || !query.data) && <CreateButton floating from={search} />}
     </>
   );
-}
+});

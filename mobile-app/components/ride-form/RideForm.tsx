@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useTransition, type ReactNode } from 'react';
 import { FormProvider, useFormState } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { layout } from '../../design-system/layout';
@@ -21,6 +21,14 @@ interface Props extends RideFieldsProps {
 function SubmitBar({ form, editing, busy, onSubmit }: Props): ReactNode {
   const isOnline = useIsOnline();
   const { errors } = useFormState();
+  const [isChecking, startChecking] = useTransition();
+
+  async function checkAndSubmit(): Promise<void> {
+    // The spinner is drawn first, because checking redraws every field.
+    await new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve, 0)));
+    await form.handleSubmit((ride) => onSubmit(ride))();
+  }
+
   return (
     <ActionBar>
       <Failure error={errors.root?.message} />
@@ -29,9 +37,9 @@ function SubmitBar({ form, editing, busy, onSubmit }: Props): ReactNode {
         <SeatsToShare editing={editing} />
         <Button
           label={editing ? 'Save changes' : 'Create ride'}
-          busy={busy}
+          busy={busy || isChecking}
           disabled={!isOnline}
-          onPress={form.handleSubmit((ride) => onSubmit(ride))}
+          onPress={() => startChecking(checkAndSubmit)}
           style={styles.submit}
         />
       </View>

@@ -1,6 +1,6 @@
 import { useRoute, type RouteProp } from '@react-navigation/native';
 import type { Place } from '@seatfolk/core';
-import { useCallback, useEffect, type ReactNode } from 'react';
+import { useCallback, useDeferredValue, useEffect, type ReactNode } from 'react';
 import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { usePlaceService } from '../../context/DeviceContext';
@@ -79,7 +79,7 @@ export function RouteFields({ lock }: { lock?: string }): ReactNode {
     },
     [setValue, getValues, trigger],
   );
-  const picked = screen.params?.picked;
+  const picked = useDeferredValue(screen.params?.picked);
   useEffect(() => picked && setPlace(picked.end, picked.place), [picked, setPlace]);
 
   // Once the form has settled. A failure shows itself at the first keystroke.

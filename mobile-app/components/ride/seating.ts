@@ -7,8 +7,12 @@ export interface Occupant {
   label?: string;
 }
 
+// Shared, so that a seat whose occupant is unchanged is not drawn again.
+const YOURS: Occupant = { isYours: true };
+const STRANGER: Occupant = { isYours: false };
+
 export function anonymousParty(size: number, isYours: boolean): Occupant[] {
-  return Array.from({ length: size }, () => ({ isYours }));
+  return Array.from({ length: size }, () => (isYours ? YOURS : STRANGER));
 }
 
 /** Each member's initials, and then +1, +2… for the rest of their party. */
