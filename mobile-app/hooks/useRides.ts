@@ -102,17 +102,16 @@ export function useHistory(): PagedRides {
 
 /** One board is cached, wherever it was fetched, so that it is still there offline after a move. */
 export function useDriverBoard(near: Point | null): PagedRides {
-  const { api, queryClient } = useSession();
+  const { api, rideCache } = useSession();
   const query = usePagedRides(
     keys.driverBoard,
     (cursor) => api.rides.driverBoard(near, cursor),
     POLL_MS,
   );
-  const { refetch } = query;
   useEffect(() => {
-    if (near) void queryClient.cancelQueries({ queryKey: keys.driverBoard }).then(() => refetch());
-  }, [near, queryClient, refetch]);
-  useRefetchOnReturn(refetch);
+    if (near) rideCache.refetch(keys.driverBoard);
+  }, [near, rideCache]);
+  useRefetchOnReturn(query.refetch);
   return query;
 }
 

@@ -9,7 +9,7 @@ import { keys } from '../services/cache/keys';
 
 export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): ReactNode {
   const { setUser } = useAccount();
-  const { queryClient } = useSession();
+  const { rideCache } = useSession();
   const toast = useToast();
   return (
     <InnerScreen title="Edit profile">
@@ -18,7 +18,7 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): R
         onSaved={(user) => {
           setUser(user);
           // Which rides someone sees depends on their gender and vehicle.
-          void queryClient.invalidateQueries({ queryKey: keys.rides });
+          rideCache.refetch(keys.rides);
           toast('Profile saved');
           navigation.popTo('Home');
         }}

@@ -5,7 +5,6 @@ import {
   type Notice,
   type ServerEvents,
 } from '@seatfolk/core';
-import type { QueryClient } from '@tanstack/react-query';
 import { io, type Socket } from 'socket.io-client';
 import { keys } from './cache/keys';
 import type { RideCache } from './cache/rideCache';
@@ -16,7 +15,6 @@ const RETRY_MS = 3000;
 interface RealtimeOptions {
   apiUrl: string;
   token: string;
-  queryClient: QueryClient;
   rideCache: RideCache;
   onUnauthenticated(): void;
   onDoubt(): void;
@@ -62,7 +60,7 @@ function createRefresher(
 }
 
 export function createRealtime(options: RealtimeOptions): Realtime {
-  const { queryClient } = options;
+  const { rideCache } = options;
   const socket: Socket<ServerEvents, ClientEvents> = io(options.apiUrl, {
     path: SOCKET_PATH,
     transports: ['websocket'],
@@ -87,7 +85,7 @@ export function createRealtime(options: RealtimeOptions): Realtime {
       // A change between a ride's fetch and this acknowledgement sent us no event.
       const added = watching.filter((rideId) => !before.includes(rideId));
       const stale = added.length > 0 ? [keys.otherPeoplesLists, ...added.map(keys.ride)] : [];
-      for (const queryKey of stale) void queryClient.invalidateQueries({ queryKey });
+      stale.forEach(rideCache.refetch);
     });
   }
 
@@ -96,12 +94,10 @@ export function createRealtime(options: RealtimeOptions): Realtime {
     watchTimer = setTimeout(() => socket.connected && sendWatchList(), 0);
   }
 
-  const refresh = createRefresher(options.rideCache, () => socket.connected);
+  const refresh = createRefresher(rideCache, () => socket.connected);
   // Every change emits this event, so the four that name its kind need no handlers.
   socket.on('ride.updated', ({ rideId }) => refresh(rideId));
-  socket.on('connect', () =>
-    sendWatchList(() => void queryClient.invalidateQueries({ queryKey: keys.rides })),
-  );
+  socket.on('connect', () => sendWatchList(() => rideCache.refetch(keys.rides)));
   // Socket.IO retries a lost connection by itself, but not one that the server ended or refused.
   socket.on('disconnect', (reason) => {
     if (reason === 'io server disconnect') socket.connect();

@@ -46,7 +46,7 @@ export function openSession(
     queryClient,
     rideCache,
     rideChanges: createRideChanges(api.rides, rideCache, queryClient, user.id),
-    realtime: createRealtime({ apiUrl: device.apiUrl, queryClient, rideCache, ...link }),
+    realtime: createRealtime({ apiUrl: device.apiUrl, rideCache, ...link }),
     connection,
     storage,
     end: () => end(false),

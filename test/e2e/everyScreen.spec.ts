@@ -45,6 +45,10 @@ async function inspect({ page }: Phone, name: string) {
     { width: 320, height: 640 },
   ]) {
     await page.setViewportSize(size);
+    // Lists measure themselves again a moment after a resize.
+    await page.evaluate(
+      () => new Promise((settled) => requestAnimationFrame(() => requestIdleCallback(settled))),
+    );
     const stickingOut = () =>
       page
         .locator('[dir=auto]:visible, input:visible, button:visible')

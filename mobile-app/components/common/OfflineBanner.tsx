@@ -15,7 +15,7 @@ export function OfflineBanner(): ReactNode {
         Offline
       </Text>
       <Text variant="small" color="textSoft" style={layout.shrink}>
-        Rides may be out of date
+        You can’t create, join or leave
       </Text>
     </View>
   );

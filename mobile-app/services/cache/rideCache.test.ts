@@ -1,4 +1,4 @@
-import { QueryClient } from '@tanstack/react-query';
+import { QueryClient, QueryObserver } from '@tanstack/react-query';
 import { expect, test } from 'vitest';
 import { keys } from './keys';
 import { createRideCache, ridesIn } from './rideCache';
@@ -40,4 +40,16 @@ test('a ride that is no longer available goes from every list', async () => {
   const { cache, copies } = cacheWith(rideAt(1, 1), null);
   expect(await cache.refresh('a')).toBeNull();
   expect(copies()).toEqual([]);
+});
+
+test('a change during a list’s first load is not missed', async () => {
+  const client = new QueryClient();
+  const replies = [[rideAt(1, 1)], [rideAt(2, 3)]];
+  const list = new QueryObserver(client, {
+    queryKey: keys.upcoming('created'),
+    queryFn: async () => replies.shift(),
+  });
+  list.subscribe(() => {});
+  createRideCache(client, {}).refetch(keys.ownLists);
+  await expect.poll(() => list.getCurrentResult().data).toMatchObject([{ seatsTaken: 3 }]);
 });

@@ -30,6 +30,8 @@ export interface RideCache {
   absorb(rides: Ride[]): void;
   /** Fetches a ride and absorbs it. A ride that is no longer available is dropped everywhere. */
   refresh(rideId: string): Promise<Ride | null>;
+  /** Refetches the queries under a key, with requests that start after this call. */
+  refetch(queryKey: readonly unknown[]): void;
   /** Refetches the lists that these changed rides may have entered or left. */
   relist(rides: (Ride | null)[]): void;
 }
@@ -58,8 +60,17 @@ export function createRideCache(queryClient: QueryClient, api: RidesApi): RideCa
       .find(({ id }) => id === rideId);
   }
 
+  function refetch(queryKey: readonly unknown[]): void {
+    // react-query lets a first load run on, and its reply may be from before the change.
+    const isFirstLoad =
+      queryClient.isFetching({ queryKey, predicate: ({ state }) => state.data === undefined }) > 0;
+    const invalidate = (): Promise<void> => queryClient.invalidateQueries({ queryKey });
+    void invalidate().then(() => (isFirstLoad ? invalidate() : undefined));
+  }
+
   return {
     find,
+    refetch,
     absorb: (rides) => replace(new Map(rides.map((ride) => [ride.id, ride]))),
     async refresh(rideId) {
       const ride = await api.read(rideId);
@@ -69,8 +80,7 @@ export function createRideCache(queryClient: QueryClient, api: RidesApi): RideCa
     },
     relist(rides) {
       const own = rides.filter((ride) => ride?.viewer !== 'none');
-      const refetch = (queryKey: readonly unknown[]): void =>
-        void queryClient.invalidateQueries({ queryKey });
+
       refetch(keys.otherPeoplesLists);
       if (own.length > 0) refetch(keys.ownLists);
       if (own.some((ride) => ride && hasEnded(ride.status))) refetch(keys.history);
