@@ -53,7 +53,7 @@ export function Suggestions({
       <StateMessage
         icon="map-search-outline"
         title="No listed place by that name"
-        message="Try a landmark nearby, or choose the spot on the map."
+        message="Places are listed in English. Try a landmark nearby, or choose on the map."
       />
     );
   }

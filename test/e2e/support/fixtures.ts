@@ -58,6 +58,7 @@ interface Fixtures {
 }
 
 export const test = base.extend<Fixtures>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads what a fixture needs from it.
   async site({}, provide) {
     const database = await createThrowawayDatabase();
     const site = await servePreview(APP_FOLDER, {
