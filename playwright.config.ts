@@ -19,6 +19,10 @@ export default defineConfig({
   },
   projects: [
     { name: 'app', testMatch: '*.spec.ts' },
-    { name: 'screenshots', testMatch: 'screenshots.ts', use: { deviceScaleFactor: 2 } },
+    {
+      name: 'screenshots',
+      testMatch: ['screenshots.ts', 'everyScreen.spec.ts'],
+      use: { deviceScaleFactor: 2 },
+    },
   ],
 });

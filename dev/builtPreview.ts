@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { readFile } from 'node:fs/promises';
 import type { AddressInfo } from 'node:net';
+import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
 import express from 'express';
 import { spawnExpo } from './expo';
@@ -11,7 +12,14 @@ import { startStack, type Stack, type StackOptions } from './stack';
 /** Makes the optimised web build of a preview workspace, in its `dist` folder. */
 export async function buildPreview(folder: string): Promise<void> {
   const [code] = await once(
-    spawnExpo(folder, ['export', '--platform', 'web', '--source-maps']),
+    spawnExpo(folder, [
+      'export',
+      '--platform',
+      'web',
+      '--source-maps',
+      '--max-workers',
+      String(availableParallelism()),
+    ]),
     'exit',
   );
   if (code !== 0) throw new Error(`The web build of ${folder} failed.`);

@@ -1,7 +1,8 @@
 import type { LaunchOptions } from '@playwright/test';
 import which from 'which';
 
-const USUAL_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+// The headless shell comes first because it opens pages faster.
+const USUAL_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
 
 /** The machine's own Chromium, kept from calling home. */
 export function chromiumLaunchOptions(): LaunchOptions {

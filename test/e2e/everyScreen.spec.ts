@@ -16,7 +16,7 @@ const LONG_RIDE = {
 };
 const LONG_RIDE_CARD = /^The second gate/;
 
-/** Checks the screen with axe, and at both widths for anything that sticks out. Saves pictures. */
+/** Checks the screen with axe, and at both widths for anything that sticks out. */
 async function inspect({ page }: Phone, name: string) {
   await page.waitForFunction(() =>
     document
@@ -58,6 +58,7 @@ async function inspect({ page }: Phone, name: string) {
             .map((element) => element.outerHTML),
         );
     await expect.poll(stickingOut, name).toEqual([]);
+    if (test.info().project.name !== 'screenshots') continue;
     await page.screenshot({ path: test.info().outputPath(`${name} at ${size.width}.png`) });
   }
   await expect(page.locator('#root')).not.toContainText(
