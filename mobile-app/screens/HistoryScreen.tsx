@@ -3,11 +3,14 @@ import { TabScreen } from '../components/common/Screen';
 import { SegmentList } from '../components/ride/SegmentList';
 import { useHistory } from '../hooks/useRides';
 
+function PastRides(): ReactNode {
+  return <SegmentList segment="history" query={useHistory()} />;
+}
+
 export function HistoryScreen(): ReactNode {
-  const query = useHistory();
   return (
     <TabScreen title="History">
-      <SegmentList segment="history" query={query} />
+      <PastRides />
     </TabScreen>
   );
 }

@@ -47,7 +47,7 @@ export function Suggestions({
   onPick,
 }: Props & { suggestions: Suggestion[] }): ReactNode {
   // The rest start under the keyboard, so they can wait a frame.
-  const count = useDeferredValue(Infinity, ROWS_ABOVE_KEYBOARD);
+  const lower = useDeferredValue(suggestions, []).slice(ROWS_ABOVE_KEYBOARD, suggestions.length);
   if (suggestions.length === 0) {
     return (
       <StateMessage
@@ -60,16 +60,18 @@ export function Suggestions({
   return (
     <View>
       <SectionLabel>Suggestions</SectionLabel>
-      {suggestions.slice(0, count).map(({ place, kind, area }, position) => (
-        // Keyed by position, so that each keystroke reuses the rows.
-        <ActionRow
-          key={position}
-          icon={KIND_ICONS[kind]}
-          title={place.label}
-          detail={area}
-          onPress={() => onPick(place)}
-        />
-      ))}
+      {[...suggestions.slice(0, ROWS_ABOVE_KEYBOARD), ...lower].map(
+        ({ place, kind, area }, position) => (
+          // Keyed by position, so that each keystroke reuses the rows.
+          <ActionRow
+            key={position}
+            icon={KIND_ICONS[kind]}
+            title={place.label}
+            detail={area}
+            onPress={() => onPick(place)}
+          />
+        ),
+      )}
     </View>
   );
 }
