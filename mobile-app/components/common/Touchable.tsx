@@ -12,11 +12,15 @@ interface Props extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 
+// A phone's default. react-native-web would wait 50 ms, and React Native's types lack the name.
+const PRESSED_AT_ONCE = { delayPressIn: 0 };
+
 /** A button of any shape: large enough for a thumb, and dimmed while pressed. */
 export function Touchable({ style, ...props }: Props): ReactNode {
   return (
     <Pressable
       role="button"
+      {...PRESSED_AT_ONCE}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
       {...props}
     />
