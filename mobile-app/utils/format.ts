@@ -12,6 +12,10 @@ export function formatClock(time: Time, uses24HourClock: boolean): string {
   return format(time, uses24HourClock ? 'HH:mm' : 'h:mm a');
 }
 
+export function formatWeekday(time: Time): string {
+  return format(time, 'EEE');
+}
+
 export function formatDate(time: Time): string {
   return format(time, 'EEE, d MMM');
 }

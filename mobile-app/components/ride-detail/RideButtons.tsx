@@ -13,7 +13,7 @@ import { useDevice } from '../../context/DeviceContext';
 import { useActor } from '../../context/SessionContext';
 import { space } from '../../design-system/tokens';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { formatClock, formatDay } from '../../utils/format';
+import { formatClock, formatWeekday } from '../../utils/format';
 import { Button, type ButtonProps } from '../common/Button';
 import { OfflineReason } from '../common/OfflineBanner';
 import { ActionBar } from '../common/Screen';
@@ -58,7 +58,7 @@ export const RideButtons = memo(function RideButtons({ ride, now, onChoose }: Pr
     const opens = pickupOpensAt(ride);
     choices.push({
       type: 'pickup',
-      label: `Pickup opens ${formatDay(opens, now)}, ${formatClock(opens, uses24HourClock)}`,
+      label: `Pickup opens ${formatWeekday(opens)} ${formatClock(opens, uses24HourClock)}`,
       disabled: true,
     });
   }
