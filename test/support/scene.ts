@@ -31,5 +31,3 @@ export async function stage(people: People, status: RideStatus, plan: object = {
   expect(ride.status).toBe(status);
   return { ride, creator, member, leaver, removed, stranger, driver };
 }
-
-export type Scene = Awaited<ReturnType<typeof stage>>;
