@@ -12,7 +12,7 @@ import type {
 
 // Times are milliseconds since the epoch, and always come from the server's clock.
 
-export interface Session {
+export interface StoredSession {
   tokenHash: string;
   expiresAt: number;
   user: User;
@@ -79,7 +79,7 @@ export interface UserQueries {
 
 export interface SessionQueries {
   create(tokenHash: string, userId: string, expiresAt: number): Promise<void>;
-  byTokenHash(tokenHash: string): Promise<Session | null>;
+  byTokenHash(tokenHash: string): Promise<StoredSession | null>;
   delete(tokenHash: string): Promise<void>;
 }
 

@@ -15,6 +15,7 @@ export * from './rules/record';
 export * from './rules/seats';
 export * from './rules/status';
 export * from './rules/visibility';
+export * from './rules/zones';
 export * from './schemas/account';
 export * from './schemas/parse';
 export { codePointCount, instant, readUuid } from './schemas/fields';

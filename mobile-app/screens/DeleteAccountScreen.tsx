@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { Button } from '../components/common/Button';
-import { Failure } from '../components/common/Notice';
+import { Failure } from '../components/common/Callout';
 import { OfflineReason } from '../components/common/OfflineBanner';
 import { InfoRow, RowCard } from '../components/common/Rows';
 import { ActionBar, Body, InnerScreen } from '../components/common/Screen';

@@ -3,7 +3,7 @@ import { codeRequestSchema } from '@seatfolk/core';
 import type { ReactNode } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { Button } from '../components/common/Button';
-import { Failure } from '../components/common/Notice';
+import { Failure } from '../components/common/Callout';
 import { ActionBar, Body, InnerScreen } from '../components/common/Screen';
 import { Text } from '../components/common/Text';
 import { FormTextField } from '../components/common/TextField';

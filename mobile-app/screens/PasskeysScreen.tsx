@@ -5,7 +5,7 @@ import { Button } from '../components/common/Button';
 import { Confirm } from '../components/common/Confirm';
 import { IconButton } from '../components/common/IconButton';
 import { Loaded } from '../components/common/Loaded';
-import { Failure } from '../components/common/Notice';
+import { Failure } from '../components/common/Callout';
 import { InfoRow, RowCard } from '../components/common/Rows';
 import { ActionBar, Body, InnerScreen } from '../components/common/Screen';
 import { StateMessage } from '../components/common/StateMessage';

@@ -1,7 +1,7 @@
 import type { User } from '@seatfolk/core';
 import { useState, type ReactNode } from 'react';
 import { Button } from '../components/common/Button';
-import { LargeTitle, Page } from '../components/common/Screen';
+import { LargeTitle, ScreenFrame } from '../components/common/Screen';
 import { PasskeyOffer } from '../components/profile/PasskeyOffer';
 import { ProfileForm } from '../components/profile/ProfileForm';
 import { useDevice } from '../context/DeviceContext';
@@ -17,11 +17,11 @@ export function ProfileSetupScreen(): ReactNode {
 
   if (saved) return <PasskeyOffer onFinished={() => setUser(saved)} />;
   return (
-    <Page>
+    <ScreenFrame>
       <LargeTitle title="Set up your profile" />
       <ProfileForm submitLabel="Save and continue" onSaved={passkeys ? setSaved : setUser}>
         <Button kind="quiet" label="Use another account" onPress={signOut} />
       </ProfileForm>
-    </Page>
+    </ScreenFrame>
   );
 }

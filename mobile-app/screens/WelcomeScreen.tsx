@@ -2,8 +2,8 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Mark } from '../components/common/Mark';
 import { Button } from '../components/common/Button';
-import { Failure } from '../components/common/Notice';
-import { Body, Page } from '../components/common/Screen';
+import { Failure } from '../components/common/Callout';
+import { Body, ScreenFrame } from '../components/common/Screen';
 import { Text } from '../components/common/Text';
 import { useDevice } from '../context/DeviceContext';
 import { useEntrance } from '../context/SessionContext';
@@ -29,7 +29,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode
   }
 
   return (
-    <Page>
+    <ScreenFrame>
       <Body>
         <View style={[layout.centred, styles.hero]}>
           <Mark size={104} />
@@ -56,7 +56,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode
           />
         )}
       </Body>
-    </Page>
+    </ScreenFrame>
   );
 }
 

@@ -10,16 +10,16 @@ import { json, type RequestHandler, type Response } from 'express';
 import { ipKeyGenerator, rateLimit, type AugmentedRequest } from 'express-rate-limit';
 import type { Parts } from '../parts';
 import { asActor, findSession } from '../services/sessions';
-import type { Session } from '../store';
+import type { StoredSession } from '../store';
 
 /** The checks in front of a route, by who may call it. */
 export type Gates = Record<'anyone' | 'signedIn' | 'withProfile', RequestHandler[]>;
 
-function sessionIfAny(response: Response): Session | undefined {
-  return (response.locals.session as Session | null | undefined) ?? undefined;
+function sessionIfAny(response: Response): StoredSession | undefined {
+  return (response.locals.session as StoredSession | null | undefined) ?? undefined;
 }
 
-export function sessionOf(response: Response): Session {
+export function sessionOf(response: Response): StoredSession {
   const session = sessionIfAny(response);
   if (!session) throw new RefusalError(UNAUTHENTICATED);
   return session;

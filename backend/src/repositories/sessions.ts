@@ -1,5 +1,5 @@
 import { isoAt } from '@seatfolk/core';
-import type { Session, SessionQueries } from '../store';
+import type { StoredSession, SessionQueries } from '../store';
 import { batched } from './batching';
 import { sql, tupleSql, type Run } from './database';
 import { toUser, USER_COLUMNS, type UserRow } from './users';
@@ -12,7 +12,7 @@ const BY_TOKEN_HASH = tupleSql<SessionRow>(`
 const CREATE = sql('INSERT INTO sessions (token_hash, user_id, expires_at) VALUES ($1, $2, $3)');
 const DELETE = sql('DELETE FROM sessions WHERE token_hash = $1');
 
-function toSession([tokenHash, expiresAt, ...user]: SessionRow): Session {
+function toSession([tokenHash, expiresAt, ...user]: SessionRow): StoredSession {
   return { tokenHash, expiresAt: Date.parse(expiresAt), user: toUser(user) };
 }
 

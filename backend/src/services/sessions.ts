@@ -9,7 +9,7 @@ import {
   type User,
 } from '@seatfolk/core';
 import type { Parts } from '../parts';
-import type { Session } from '../store';
+import type { StoredSession } from '../store';
 import type { Context } from './context';
 
 type SessionParts = Pick<Parts, 'store' | 'clock'>;
@@ -27,7 +27,7 @@ export async function startSession({ store, clock }: SessionParts, user: User): 
 export async function findSession(
   { store, clock }: SessionParts,
   token: unknown,
-): Promise<Session | null> {
+): Promise<StoredSession | null> {
   if (typeof token !== 'string') return null;
   const session = await store.sessions.byTokenHash(hashToken(token));
   return session && clock() <= session.expiresAt ? session : null;
@@ -35,7 +35,7 @@ export async function findSession(
 
 export async function endSession(
   { store, realtime }: Context,
-  { tokenHash, user }: Session,
+  { tokenHash, user }: StoredSession,
 ): Promise<void> {
   await store.sessions.delete(tokenHash);
   realtime.publish({ kind: 'signOut', userId: user.id, tokenHash });

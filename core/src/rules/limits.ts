@@ -24,7 +24,7 @@ export const TIMING = {
   shortestNotice: 10 * MINUTE,
   longestNotice: 30 * DAY,
   pickupOpensBefore: HOUR,
-  overlapNotice: HOUR,
+  overlapWarning: HOUR,
   onBoardAfterDeparture: 30 * MINUTE,
   autoCancelAfter: 6 * HOUR,
   autoCompleteAfter: DAY,

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Button, type ButtonProps } from './Button';
-import { Failure } from './Notice';
+import { Failure } from './Callout';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
 

@@ -17,7 +17,7 @@ import { OfflineBanner } from './OfflineBanner';
 import { Text } from './Text';
 
 /** A black page inside the safe area, which shrinks for the keyboard. */
-export function Page({
+export function ScreenFrame({
   children,
   aboveTabs,
 }: {
@@ -61,10 +61,10 @@ export function TabScreen({
   ...heading
 }: ScreenProps & { overline?: string }): ReactNode {
   return (
-    <Page aboveTabs>
+    <ScreenFrame aboveTabs>
       <LargeTitle {...heading} />
       <AfterFirstFrame>{children}</AfterFirstFrame>
-    </Page>
+    </ScreenFrame>
   );
 }
 
@@ -75,7 +75,7 @@ export function InnerScreen({
 }: ScreenProps & { actions?: ReactNode }): ReactNode {
   const navigation = useStack();
   return (
-    <Page>
+    <ScreenFrame>
       <View style={styles.header}>
         <View style={styles.side}>
           <IconButton icon="chevron-left" size={28} label="Back" onPress={navigation.goBack} />
@@ -86,7 +86,7 @@ export function InnerScreen({
         <View style={[styles.side, styles.trailing]}>{actions}</View>
       </View>
       <AfterFirstFrame>{children}</AfterFirstFrame>
-    </Page>
+    </ScreenFrame>
   );
 }
 

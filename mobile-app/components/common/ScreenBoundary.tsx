@@ -1,12 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { Button } from './Button';
-import { Page } from './Screen';
+import { ScreenFrame } from './Screen';
 import { StateMessage } from './StateMessage';
 
 function Crashed({ resetErrorBoundary }: FallbackProps): ReactNode {
   return (
-    <Page>
+    <ScreenFrame>
       <StateMessage
         icon="alert-circle-outline"
         tone="red"
@@ -15,7 +15,7 @@ function Crashed({ resetErrorBoundary }: FallbackProps): ReactNode {
       >
         <Button label="Try again" onPress={resetErrorBoundary} />
       </StateMessage>
-    </Page>
+    </ScreenFrame>
   );
 }
 

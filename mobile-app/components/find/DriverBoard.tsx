@@ -7,7 +7,7 @@ import { Loaded } from '../common/Loaded';
 import { ActionRow, RowCard } from '../common/Rows';
 import { StateMessage } from '../common/StateMessage';
 import { boardTags } from '../ride/tags';
-import { section, TripList } from '../ride/TripList';
+import { section, RideList } from '../ride/RideList';
 
 const REACH = formatDistance(MATCH.driverBoardMeters);
 
@@ -37,7 +37,7 @@ export function DriverBoard(): ReactNode {
   return (
     <Loaded query={query}>
       {(rides) => (
-        <TripList
+        <RideList
           rows={[
             ...section('You are driving', held),
             ...section(

@@ -12,8 +12,8 @@ import { Loaded } from '../common/Loaded';
 import { StateMessage } from '../common/StateMessage';
 import { CreateButton } from '../ride/CreateButton';
 import { matchTags } from '../ride/tags';
-import { section, TripList } from '../ride/TripList';
-import { TripMap } from '../ride/TripMap';
+import { section, RideList } from '../ride/RideList';
+import { RouteMap } from '../ride/RouteMap';
 
 export const MatchList = memo(function MatchList({
   search,
@@ -38,7 +38,7 @@ export const MatchList = memo(function MatchList({
   ];
 
   const map = (
-    <TripMap pickup={search.pickup} destination={search.destination} otherRoutes={otherRoutes} />
+    <RouteMap pickup={search.pickup} destination={search.destination} otherRoutes={otherRoutes} />
   );
   const empty = (
     <StateMessage
@@ -52,7 +52,7 @@ export const MatchList = memo(function MatchList({
   return (
     <>
       <Loaded query={query}>
-        {() => <TripList rows={rows} tagsOf={tagsOf} query={query} header={map} empty={empty} />}
+        {() => <RideList rows={rows} tagsOf={tagsOf} query={query} header={map} empty={empty} />}
       </Loaded>
       {(rows.length > 0 || !query.data) && <CreateButton floating from={search} />}
     </>

@@ -7,7 +7,7 @@ import { OfflineReason } from '../common/OfflineBanner';
 import { Body } from '../common/Screen';
 import { StateMessage, type StateMessageProps } from '../common/StateMessage';
 import { CreateButton } from '../ride/CreateButton';
-import { TripMap } from '../ride/TripMap';
+import { RouteMap } from '../ride/RouteMap';
 import { MatchList } from './MatchList';
 import { SearchSummary } from './SearchSummary';
 
@@ -36,7 +36,7 @@ export function RideFinder(): ReactNode {
         <MatchList search={search} />
       ) : (
         <Body>
-          <TripMap pickup={search?.pickup ?? null} destination={search?.destination ?? null} />
+          <RouteMap pickup={search?.pickup ?? null} destination={search?.destination ?? null} />
           <StateMessage {...(search ? PASSED_SEARCH : NO_SEARCH)}>
             {search && (
               <Button

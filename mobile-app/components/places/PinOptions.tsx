@@ -3,7 +3,7 @@ import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useLocator } from '../../hooks/useLocation';
 import { useStack, type PlaceRequest } from '../../navigation/routes';
-import { Notice } from '../common/Notice';
+import { Callout } from '../common/Callout';
 import { ActionRow } from '../common/Rows';
 
 interface Props {
@@ -19,7 +19,7 @@ export const PinOptions = memo(function PinOptions({ request, mapCentre }: Props
   );
   return (
     <>
-      {locator.problem !== null && <Notice tone="yellow" message={locator.problem} />}
+      {locator.problem !== null && <Callout tone="yellow" message={locator.problem} />}
       <View>
         <ActionRow
           icon="crosshairs-gps"

@@ -8,7 +8,7 @@ import { useRecentPlaces } from '../../hooks/useStored';
 import type { PlaceRequest } from '../../navigation/routes';
 import { countryView } from '../../services/places/countries';
 import { FieldError } from '../common/Field';
-import { Notice } from '../common/Notice';
+import { Callout } from '../common/Callout';
 import { Body } from '../common/Screen';
 import { Input } from '../common/TextField';
 import { PinOptions } from './PinOptions';
@@ -37,7 +37,7 @@ function Results({ request, typed }: { request: PlaceRequest; typed: string }): 
   return (
     <>
       {answer === 'unavailable' && (
-        <Notice
+        <Callout
           tone="red"
           title="Place search unavailable"
           message="Pick a recent place, or choose on the map."

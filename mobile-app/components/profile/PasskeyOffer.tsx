@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useAddPasskey } from '../../hooks/useAddPasskey';
 import { Button } from '../common/Button';
-import { Failure } from '../common/Notice';
-import { ActionBar, Body, Page } from '../common/Screen';
+import { Failure } from '../common/Callout';
+import { ActionBar, Body, ScreenFrame } from '../common/Screen';
 import { StateMessage } from '../common/StateMessage';
 
 export const PASSKEY_PITCH =
@@ -11,7 +11,7 @@ export const PASSKEY_PITCH =
 export function PasskeyOffer({ onFinished }: { onFinished(): void }): ReactNode {
   const adding = useAddPasskey(onFinished);
   return (
-    <Page>
+    <ScreenFrame>
       <Body>
         <StateMessage icon="fingerprint" title="Skip the code next time" message={PASSKEY_PITCH} />
       </Body>
@@ -20,6 +20,6 @@ export function PasskeyOffer({ onFinished }: { onFinished(): void }): ReactNode 
         <Button label="Add a passkey" busy={adding.isPending} onPress={adding.mutate} />
         <Button label="Not now" kind="secondary" onPress={onFinished} />
       </ActionBar>
-    </Page>
+    </ScreenFrame>
   );
 }

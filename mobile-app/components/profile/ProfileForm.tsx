@@ -18,7 +18,7 @@ import { showRefusal } from '../../utils/formErrors';
 import { Avatar } from '../common/Avatar';
 import { Button } from '../common/Button';
 import { Field, type FieldProps } from '../common/Field';
-import { Failure } from '../common/Notice';
+import { Failure } from '../common/Callout';
 import { RowCard, SwitchRow } from '../common/Rows';
 import { ActionBar, Body } from '../common/Screen';
 import { FormTextField } from '../common/TextField';

@@ -12,14 +12,14 @@ import { RouteLines } from '../ride/RouteLines';
 import { occupantsOf } from '../ride/seating';
 import { SeatPlan } from '../ride/SeatPlan';
 import { detailTags } from '../ride/tags';
-import { TripMap } from '../ride/TripMap';
+import { RouteMap } from '../ride/RouteMap';
 
 /** Where and when the ride goes, and how full it is. */
 export const Overview = memo(function Overview({ ride }: { ride: Ride }): ReactNode {
   const actor = useActor();
   return (
     <>
-      <TripMap pickup={ride.pickup} destination={ride.destination} />
+      <RouteMap pickup={ride.pickup} destination={ride.destination} />
       <View style={[layout.card, layout.tightStack]}>
         <RideHeading large departAt={ride.departAt} day={formatDate(ride.departAt)}>
           <StatusPill status={ride.status} />

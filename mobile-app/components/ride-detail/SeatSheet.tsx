@@ -7,11 +7,11 @@ import { useRideAction } from '../../hooks/useRideAction';
 import { hasCode } from '../../services/api/client';
 import { plural } from '../../utils/format';
 import { Button } from '../common/Button';
-import { Failure, Notice } from '../common/Notice';
+import { Failure, Callout } from '../common/Callout';
 import { OfflineReason } from '../common/OfflineBanner';
 import { Sheet } from '../common/Sheet';
 import { PartyTiles } from '../ride/PartyTiles';
-import { OverlapNotice, WomenOnlyPartyNotice } from '../ride/RideNotices';
+import { OverlapWarning, WomenOnlyWarning } from '../ride/RideWarnings';
 import { anonymousParty, occupantsOf } from '../ride/seating';
 import { SeatPlan } from '../ride/SeatPlan';
 import type { SeatIntent } from './intents';
@@ -72,7 +72,7 @@ export function SeatSheet({ ride, intent, onClose }: Props): ReactNode {
       onClose={onClose}
     >
       {wasBeaten && !closedBecause && (
-        <Notice
+        <Callout
           tone="yellow"
           title={SEATS_TAKEN.message}
           message={shortfall(asked, available, isJoining ? 0 : held)}
@@ -100,8 +100,8 @@ export function SeatSheet({ ride, intent, onClose }: Props): ReactNode {
           action.reset();
         }}
       />
-      <WomenOnlyPartyNotice girlsOnly={ride.girlsOnly} partySize={partySize} />
-      {isJoining && <OverlapNotice rideId={ride.id} departAt={ride.departAt} />}
+      <WomenOnlyWarning girlsOnly={ride.girlsOnly} partySize={partySize} />
+      {isJoining && <OverlapWarning rideId={ride.id} departAt={ride.departAt} />}
     </Sheet>
   );
 }

@@ -7,7 +7,7 @@ import { Button } from '../common/Button';
 import { Sheet } from '../common/Sheet';
 import { Text } from '../common/Text';
 import { matchTags } from '../ride/tags';
-import { TripCard } from '../ride/TripCard';
+import { RideCard } from '../ride/RideCard';
 
 const MOST_SHOWN = 5;
 const NOT_GIRLS_ONLY = { label: 'Not girls only', tone: 'yellow' } as const;
@@ -51,7 +51,7 @@ export function JoinInsteadSheet({
       </Text>
       <View role="radiogroup" aria-label="Matching rides" style={layout.tightStack}>
         {matches.slice(0, MOST_SHOWN).map((match) => (
-          <TripCard
+          <RideCard
             key={match.id}
             ride={match}
             tags={[

@@ -7,7 +7,7 @@ import { Hint } from '../common/Field';
 import { RowCard, SwitchRow } from '../common/Rows';
 import { Text } from '../common/Text';
 import { FormTextField } from '../common/TextField';
-import { WomenOnlyPartyNotice } from '../ride/RideNotices';
+import { WomenOnlyWarning } from '../ride/RideWarnings';
 import type { RideValues } from './useRideForm';
 
 export function OptionFields({ locks }: { locks: PlanLocks }): ReactNode {
@@ -46,7 +46,7 @@ export function OptionFields({ locks }: { locks: PlanLocks }): ReactNode {
           gender see a ride that needs one.
         </Hint>
       )}
-      <WomenOnlyPartyNotice girlsOnly={girlsOnly} partySize={partySize} />
+      <WomenOnlyWarning girlsOnly={girlsOnly} partySize={partySize} />
     </>
   );
 }

@@ -5,7 +5,7 @@ import { Keyboard, type ScrollView } from 'react-native';
 import { useNow } from '../../hooks/useNow';
 import { useStack } from '../../navigation/routes';
 import { Body } from '../common/Screen';
-import { OverlapNotice } from '../ride/RideNotices';
+import { OverlapWarning } from '../ride/RideWarnings';
 import { DepartureField } from './DepartureField';
 import { NoteField, OptionFields } from './OptionFields';
 import { RouteFields } from './RouteFields';
@@ -21,7 +21,7 @@ function Departure({ lock }: { lock?: string }): ReactNode {
   return (
     <>
       <DepartureField name="departAt" lock={lock} />
-      <OverlapNotice rideId={rideId} departAt={departAt} />
+      <OverlapWarning rideId={rideId} departAt={departAt} />
     </>
   );
 }

@@ -5,7 +5,7 @@ import { layout } from '../../design-system/layout';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { Button } from '../common/Button';
 import { DiscardGuard } from '../common/DiscardGuard';
-import { Failure } from '../common/Notice';
+import { Failure } from '../common/Callout';
 import { OfflineReason } from '../common/OfflineBanner';
 import { ActionBar } from '../common/Screen';
 import { RideFields, type RideFieldsProps } from './RideFields';

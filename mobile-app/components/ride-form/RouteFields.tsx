@@ -20,7 +20,7 @@ import { RowCard } from '../common/Rows';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 import { END_NAMES, EndMark, ROUTE_ENDS } from '../ride/RouteLines';
-import { TripMap } from '../ride/TripMap';
+import { RouteMap } from '../ride/RouteMap';
 
 export type RouteValues = Record<RouteEnd, Place | null>;
 
@@ -104,7 +104,7 @@ export function RouteFields({ lock }: { lock?: string }): ReactNode {
   const locked = lock !== undefined;
   return (
     <>
-      <TripMap pickup={pickup} destination={destination} />
+      <RouteMap pickup={pickup} destination={destination} />
       <RowCard>
         <EndRow
           end="pickup"

@@ -7,7 +7,7 @@ import { layout } from '../../design-system/layout';
 import { plural } from '../../utils/format';
 import { Button } from '../common/Button';
 import { Field, Hint, LockReason } from '../common/Field';
-import { Notice } from '../common/Notice';
+import { Callout } from '../common/Callout';
 import { Text } from '../common/Text';
 import { PartyTiles } from '../ride/PartyTiles';
 import { anonymousParty, occupantsOf } from '../ride/seating';
@@ -51,7 +51,7 @@ export function SeatFields({ editing, lock }: { editing?: Ride; lock?: string })
         <LockReason reason={lock} />
       </Field>
       {tooMany && (
-        <Notice
+        <Callout
           tone="yellow"
           title={editing ? 'Your passengers do not fit' : 'Your party does not fit'}
           message={sevenSeaterFits ? tooMany : `${tooMany} ${advice}`}
@@ -62,7 +62,7 @@ export function SeatFields({ editing, lock }: { editing?: Ride; lock?: string })
               onPress={() => setValue('carSize', 7, { shouldDirty: true })}
             />
           )}
-        </Notice>
+        </Callout>
       )}
       {!editing && (
         <PartyTiles

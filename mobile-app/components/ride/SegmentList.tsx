@@ -7,7 +7,7 @@ import { OfflineReason } from '../common/OfflineBanner';
 import { StateMessage, type StateMessageProps } from '../common/StateMessage';
 import { CreateButton } from './CreateButton';
 import { ownRideTags } from './tags';
-import { TripList } from './TripList';
+import { RideList } from './RideList';
 
 const WHEN_EMPTY: Record<Segment, StateMessageProps> = {
   created: {
@@ -48,7 +48,7 @@ export function SegmentList({ segment, query }: Props): ReactNode {
     <Loaded query={query}>
       {(rides) => (
         <>
-          <TripList rows={rides} tagsOf={ownRideTags} query={query} empty={empty} />
+          <RideList rows={rides} tagsOf={ownRideTags} query={query} empty={empty} />
           {segment !== 'history' && rides.length > 0 && <CreateButton floating />}
         </>
       )}

@@ -9,11 +9,11 @@ import { useNow } from '../../hooks/useNow';
 import type { PagedRides } from '../../hooks/useRides';
 import { useStack } from '../../navigation/routes';
 import { Button } from '../common/Button';
-import { Notice } from '../common/Notice';
+import { Callout } from '../common/Callout';
 import { Body } from '../common/Screen';
 import type { Tag } from '../common/Tag';
 import { Text } from '../common/Text';
-import { TripCard } from './TripCard';
+import { RideCard } from './RideCard';
 
 interface RowProps<R extends Ride> {
   row: R | string;
@@ -30,7 +30,7 @@ const Row = memo(function Row({ row, now, tagsOf }: RowProps<Ride>): ReactNode {
           {row}
         </Text>
       ) : (
-        <TripCard
+        <RideCard
           ride={row}
           tags={tagsOf(row)}
           now={now}
@@ -59,7 +59,7 @@ export function section<R extends Ride>(heading: string, rides: R[]): (R | strin
 const keyOf = (row: Ride | string): string => (typeof row === 'string' ? row : row.id);
 const typeOf = (row: Ride | string): string => typeof row;
 
-export function TripList<R extends Ride>({
+export function RideList<R extends Ride>({
   rows,
   tagsOf,
   query,
@@ -90,9 +90,9 @@ export function TripList<R extends Ride>({
     />
   );
   const staleness = query.isError && isOnline && (
-    <Notice tone="red" message="These rides could not be refreshed.">
+    <Callout tone="red" message="These rides could not be refreshed.">
       <Button label="Retry" kind="secondary" busy={isPulled} onPress={pull} />
-    </Notice>
+    </Callout>
   );
   const more = query.isError ? (
     <Button label="Load more" kind="secondary" onPress={loadMore} />

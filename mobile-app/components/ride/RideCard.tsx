@@ -20,7 +20,7 @@ interface Props {
   onPress(): void;
 }
 
-export function TripCard({ ride, tags, now, chosen, onPress }: Props): ReactNode {
+export function RideCard({ ride, tags, now, chosen, onPress }: Props): ReactNode {
   const { uses24HourClock } = useDevice();
   const day = formatDay(ride.departAt, now);
   const isOver = hasEnded(ride.status);

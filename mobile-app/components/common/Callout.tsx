@@ -13,10 +13,10 @@ interface Props {
   children?: ReactNode;
 }
 
-export function Notice({ tone, title, message, children }: Props): ReactNode {
+export function Callout({ tone, title, message, children }: Props): ReactNode {
   const isWarning = tone === 'yellow' || tone === 'red';
   return (
-    <View style={[styles.notice, { backgroundColor: tintOf(tone) }]}>
+    <View style={[styles.callout, { backgroundColor: tintOf(tone) }]}>
       <View role={isWarning ? 'alert' : undefined} aria-live="polite" style={layout.row}>
         <Icon
           name={isWarning ? 'alert-circle-outline' : 'information-outline'}
@@ -36,9 +36,9 @@ export function Notice({ tone, title, message, children }: Props): ReactNode {
 /** Shows why something failed, and nothing if it did not. */
 export function Failure({ error }: { error: unknown }): ReactNode {
   if (!error) return null;
-  return <Notice tone="red" message={typeof error === 'string' ? error : messageOf(error)} />;
+  return <Callout tone="red" message={typeof error === 'string' ? error : messageOf(error)} />;
 }
 
 const styles = StyleSheet.create({
-  notice: { borderRadius: radius.control, padding: space.md, gap: space.md },
+  callout: { borderRadius: radius.control, padding: space.md, gap: space.md },
 });

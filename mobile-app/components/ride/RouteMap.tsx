@@ -10,7 +10,7 @@ import { Text } from '../common/Text';
 
 type Props = MapRoute & Pick<MapProps, 'otherRoutes'>;
 
-export const TripMap = memo(function TripMap({
+export const RouteMap = memo(function RouteMap({
   pickup,
   destination,
   otherRoutes,

@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { useDevice } from '../../context/DeviceContext';
 import { useCommitments } from '../../hooks/useRides';
 import { formatClock } from '../../utils/format';
-import { Notice } from '../common/Notice';
+import { Callout } from '../common/Callout';
 
 /** Points out another ride of the person's at about the same time. */
-export function OverlapNotice({
+export function OverlapWarning({
   rideId,
   departAt,
 }: {
@@ -17,11 +17,11 @@ export function OverlapNotice({
   const other = useCommitments().find(
     (ride) =>
       ride.id !== rideId &&
-      Math.abs(Date.parse(ride.departAt) - Date.parse(departAt)) <= TIMING.overlapNotice,
+      Math.abs(Date.parse(ride.departAt) - Date.parse(departAt)) <= TIMING.overlapWarning,
   );
   if (!other) return null;
   return (
-    <Notice
+    <Callout
       tone="yellow"
       title="You have another ride within an hour"
       message={`It leaves at ${formatClock(other.departAt, uses24HourClock)} for ${other.destination.label}.`}
@@ -29,7 +29,7 @@ export function OverlapNotice({
   );
 }
 
-export function WomenOnlyPartyNotice({
+export function WomenOnlyWarning({
   girlsOnly,
   partySize,
 }: {
@@ -38,6 +38,6 @@ export function WomenOnlyPartyNotice({
 }): ReactNode {
   return (
     girlsOnly &&
-    partySize > 1 && <Notice tone="pink" message="Everyone in your party must be a woman." />
+    partySize > 1 && <Callout tone="pink" message="Everyone in your party must be a woman." />
   );
 }
