@@ -4,7 +4,7 @@ import { dirname, join } from 'node:path';
 
 import { format } from 'prettier';
 
-import { readCountryViews } from './countries';
+import { readCountries } from './countries';
 import { LANDMARKS_FILE, LIST_FILE } from './files';
 import { buildList } from './list';
 import { SheetError } from './sheet';
@@ -12,8 +12,8 @@ import { SheetError } from './sheet';
 const [landmarksFile = LANDMARKS_FILE, listFile = LIST_FILE] = process.argv.slice(2);
 
 try {
-  const list = buildList(readFileSync(landmarksFile, 'utf8'));
-  const countries = await format(JSON.stringify(readCountryViews()), { parser: 'json' });
+  const list = await buildList(readFileSync(landmarksFile, 'utf8'));
+  const countries = await format(JSON.stringify(readCountries()), { parser: 'json' });
   writeFileSync(listFile, list);
   writeFileSync(join(dirname(listFile), 'countries.json'), countries);
   console.log(`Wrote ${listFile} (${Math.round(Buffer.byteLength(list) / 1000)} KB).`);

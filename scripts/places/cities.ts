@@ -15,6 +15,7 @@ interface City {
   countryCode: string;
   admin1Code: string;
   population: number;
+  timeZone: string;
 }
 
 const LEAST_POPULATION = { india: 30_000, elsewhere: 250_000 };
@@ -48,6 +49,7 @@ function readCity(line: string): City {
     countryCode: cell(8),
     admin1Code: cell(10),
     population: OVERCOUNTED.has(cell(0)) ? LEAST_POPULATION.india : Number(cell(14)),
+    timeZone: cell(17),
   };
 }
 
@@ -85,6 +87,8 @@ function toListed(city: City): ListedPlace {
     kind: 'city',
     area: state ? `${state}, ${country}` : country,
     areaAliases: '',
+    country: city.countryCode,
+    timeZone: city.timeZone,
     importance: importanceOf(city),
     aliases: others,
   };

@@ -12,6 +12,9 @@ const REQUIRED_COLUMNS = ['name', 'kind', 'city', 'lat', 'lon'];
 const IMPORTANCE = [0.35, 0.45, 0.55, 0.7, 0.85];
 const USUAL_GRADE = '3';
 
+/** A row of the sheet, which says nothing of clocks or countries. */
+export type Landmark = Omit<ListedPlace, 'country' | 'timeZone'>;
+
 class RowError extends Error {}
 
 function readName(column: string, cell: string): string {
@@ -54,7 +57,7 @@ function idOf(city: string, name: string): string {
   return Array.from(id).slice(0, LIMITS.labelLength).join('');
 }
 
-function readLandmark(columns: string[], cells: string[]): ListedPlace {
+function readLandmark(columns: string[], cells: string[]): Landmark {
   if (cells.slice(columns.length).some(Boolean))
     throw new RowError('it has more cells than the header. Put quotes around text with a comma.');
   const cell = (column: string): string => cells[columns.indexOf(column)] ?? '';
@@ -81,9 +84,9 @@ function readLandmark(columns: string[], cells: string[]): ListedPlace {
 }
 
 /** Reads the landmarks CSV, or throws a `SheetError` that names every bad row. */
-export function readLandmarks(csv: string): ListedPlace[] {
+export function readLandmarks(csv: string): Landmark[] {
   const { columns, rows } = readSheet(csv, REQUIRED_COLUMNS);
-  const landmarks: ListedPlace[] = [];
+  const landmarks: Landmark[] = [];
   const problems: string[] = [];
   const linesById = new Map<string, number>();
   for (const { line, cells } of rows) {

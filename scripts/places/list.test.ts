@@ -1,15 +1,26 @@
 import { describe, expect, it } from 'vitest';
 
-import { decodePlace } from '../../mobile-app/services/places/listFormat';
+import { decodeArea, decodePlace } from '../../mobile-app/services/places/listFormat';
 import { mergeList } from './list';
 
-function listed(sourceId, kind, lat = 13) {
-  const place = { label: 'Malpe', lat, lon: 74.7, sourceId };
-  return { place, kind, area: 'Udupi', areaAliases: 'Odipu', importance: 0.5, aliases: ['MLP'] };
+function listed(id, kind, lat = 13) {
+  const place = { label: 'Malpe', lat, lon: 74.7, sourceId: `test:${id}` };
+  return {
+    place,
+    kind,
+    area: 'Udupi',
+    areaAliases: 'Odipu',
+    country: 'IN',
+    timeZone: 'Asia/Kolkata',
+    importance: 0.5,
+    aliases: ['MLP'],
+  };
 }
 
 function merged(landmarks, openData) {
-  return JSON.parse(mergeList(landmarks, openData)).split('\n').map(decodePlace);
+  const { areas, places } = JSON.parse(mergeList(landmarks, openData));
+  const areaAt = (position) => decodeArea(areas.split('\n')[position]);
+  return places.split('\n').map((row) => decodePlace(row, areaAt));
 }
 
 describe('mergeList', () => {
@@ -27,6 +38,6 @@ describe('mergeList', () => {
 
   it('refuses a list that is too big to bundle', () => {
     const many = Array.from({ length: 20_000 }, (_, id) => listed(String(id), 'bus'));
-    expect(() => mergeList(many, [])).toThrow('over its limit of 600000');
+    expect(() => mergeList(many, [listed('town', 'city')])).toThrow('over its limit of 600000');
   });
 });

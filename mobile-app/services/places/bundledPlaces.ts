@@ -1,6 +1,6 @@
-import { metersBetween, type Point } from '@seatfolk/core';
+import type { Point } from '@seatfolk/core';
 
-import { allPlaces, eachPlace } from './catalogue';
+import { eachPlace, NEARBY_METERS, nearestListed } from './catalogue';
 import type { ListedPlace } from './listFormat';
 import { createPlaceIndex, type PlaceIndex } from './placeIndex';
 import { bestOf } from './ranking';
@@ -8,9 +8,6 @@ import type { PlaceService, Suggestion } from './types';
 
 /** Short enough to leave room in every frame for touches and drawing. */
 const SLICE_MS = 6;
-
-/** A place farther away than this says nothing about where a pin is. */
-const NEAREST_WITHIN_METERS = 50_000;
 
 function pause(): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, 0));
@@ -34,15 +31,7 @@ function toSuggestion({ place, kind, area }: ListedPlace): Suggestion {
 }
 
 async function nearest(point: Point): Promise<Suggestion | null> {
-  let closest: ListedPlace | null = null;
-  let closestMeters = NEAREST_WITHIN_METERS;
-  for (const listed of allPlaces()) {
-    const meters = metersBetween(point, listed.place);
-    if (meters < closestMeters) {
-      closest = listed;
-      closestMeters = meters;
-    }
-  }
+  const closest = nearestListed(point, NEARBY_METERS);
   return closest && toSuggestion(closest);
 }
 

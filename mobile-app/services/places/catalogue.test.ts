@@ -1,7 +1,8 @@
-import { placeLabel } from '@seatfolk/core';
+import { isTimeZone, placeLabel } from '@seatfolk/core';
 import { describe, expect, it } from 'vitest';
 
-import { allPlaces } from './catalogue';
+import { allPlaces, areaOf } from './catalogue';
+import { currencyOf } from './countries';
 import { PLACE_KINDS } from './types';
 
 describe('allPlaces', () => {
@@ -21,6 +22,18 @@ describe('allPlaces', () => {
     expect(unusable).toEqual([]);
   });
 
+  it('knows the zone and the money of every place', () => {
+    const unknown = allPlaces().filter(
+      ({ timeZone, country }) => !isTimeZone(timeZone) || !currencyOf(country),
+    );
+    expect(unknown).toEqual([]);
+  });
+
+  it('keeps all of India on one clock', () => {
+    const indian = allPlaces().filter(({ country }) => country === 'IN');
+    expect(new Set(indian.map(({ timeZone }) => timeZone))).toEqual(new Set(['Asia/Kolkata']));
+  });
+
   it('has places of every kind', () => {
     expect(new Set(allPlaces().map(({ kind }) => kind))).toEqual(new Set(PLACE_KINDS));
   });
@@ -31,5 +44,19 @@ describe('allPlaces', () => {
 
   it('decodes the list once', () => {
     expect(allPlaces()).toBe(allPlaces());
+  });
+});
+
+describe('areaOf', () => {
+  const pin = (lat, lon) => ({ label: 'Pin', lat, lon, sourceId: `pin:${lat},${lon}` });
+
+  it('tells namesakes apart', () => {
+    const namesakes = allPlaces().filter(({ place }) => place.label === 'Shivajinagar');
+    expect(namesakes.map(({ place }) => areaOf(place)).sort()).toEqual(['Bengaluru', 'Pune']);
+  });
+
+  it('gives a pin the area of a place nearby, if there is one', () => {
+    expect(areaOf(pin(12.936, 77.626))).toBe('Bengaluru');
+    expect(areaOf(pin(15, 70))).toBeNull();
   });
 });

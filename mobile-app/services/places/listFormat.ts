@@ -1,6 +1,15 @@
-import type { PlaceKind, Suggestion } from './types';
+import { PLACE_KINDS, type PlaceKind, type Suggestion } from './types';
 
-export interface ListedPlace extends Suggestion {
+/** What many places share, so it is stored once. */
+export interface Area {
+  area: string;
+  /** Its two-letter ISO code. */
+  country: string;
+  /** Its IANA name. */
+  timeZone: string;
+}
+
+export interface ListedPlace extends Suggestion, Area {
   /** From 0 to 1. */
   importance: number;
   /** Codes, and short and former names. */
@@ -14,31 +23,46 @@ export const FIELD_SEPARATOR = '|';
 /** About 11 metres. */
 const COORDINATE_DECIMALS = 4;
 
-/** One line of the bundled list. */
-export function encodePlace(listed: ListedPlace): string {
+/** Most ids start with this, so the list leaves it out. */
+const USUAL_SOURCE = 'geonames:';
+
+export function encodeArea({ area, country, timeZone }: Area): string {
+  return [area, country, timeZone].join(FIELD_SEPARATOR);
+}
+
+export function decodeArea(row: string): Area {
+  const [area = '', country = '', timeZone = ''] = row.split(FIELD_SEPARATOR);
+  return { area, country, timeZone };
+}
+
+export function encodePlace(listed: ListedPlace, areaPosition: number): string {
   const { sourceId, label, lat, lon } = listed.place;
   return [
-    sourceId,
-    listed.kind,
+    sourceId.replace(USUAL_SOURCE, ''),
+    PLACE_KINDS.indexOf(listed.kind),
     label,
-    listed.area,
-    listed.areaAliases,
+    areaPosition,
     Number(lat.toFixed(COORDINATE_DECIMALS)),
     Number(lon.toFixed(COORDINATE_DECIMALS)),
     Math.round(listed.importance * 100),
+    listed.areaAliases,
     ...listed.aliases,
   ].join(FIELD_SEPARATOR);
 }
 
-export function decodePlace(line: string): ListedPlace {
-  const fields = line.split(FIELD_SEPARATOR);
-  const [sourceId = '', kind, label = '', area = '', areaAliases = '', lat, lon, percent] = fields;
+export function decodePlace(row: string, areaAt: (position: number) => Area): ListedPlace {
+  const [id = '', kind, label = '', areaPosition, lat, lon, percent, areaAliases = '', ...aliases] =
+    row.split(FIELD_SEPARATOR);
+  const { area, country, timeZone } = areaAt(Number(areaPosition));
+  const sourceId = id.includes(':') ? id : USUAL_SOURCE + id;
   return {
     place: { label, lat: Number(lat), lon: Number(lon), sourceId },
-    kind: kind as PlaceKind,
+    kind: PLACE_KINDS[Number(kind)] as PlaceKind,
     area,
-    areaAliases,
+    country,
+    timeZone,
     importance: Number(percent) / 100,
-    aliases: fields.slice(8),
+    areaAliases,
+    aliases,
   };
 }
