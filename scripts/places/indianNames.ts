@@ -3,18 +3,20 @@
 /** Each city's present name, then the others that people and the open data use. */
 const CITY_NAMES = `
   Ahilyanagar|Ahmednagar|Ahmadnagar, Ahmedabad|Amdavad, Alappuzha|Alleppey, Ayodhya|Ajodhya,
-  Ballari|Bellary, Bathinda|Bhatinda, Belagavi|Belgaum, Bengaluru|Bangalore,
-  Bhubaneswar|Bhubaneshwar, Bardhaman|Burdwan|Barddhaman, Chennai|Madras, Dehradun|Dehra Dun,
-  Delhi|New Delhi, Dharamshala|Dharamsala, Dhule|Dhulia, Gurugram|Gurgaon, Guwahati|Gauhati,
-  Hosapete|Hospet, Howrah|Haora, Hubballi|Hubli, Jalandhar|Jullundur, Kadapa|Cuddapah,
-  Kalaburagi|Gulbarga, Kannur|Cannanore, Kochi|Cochin|Ernakulam, Kolkata|Calcutta, Kollam|Quilon,
-  Kozhikode|Calicut, Mangaluru|Mangalore, Margao|Madgaon, Mumbai|Bombay, Mysuru|Mysore,
-  Nainital|Naini Tal, Nashik|Nasik, Ooty|Udhagamandalam, Palakkad|Palghat, Panaji|Panjim,
-  Prayagraj|Allahabad, Puducherry|Pondicherry|Pondy, Pune|Poona, Rajahmundry|Rajamahendravaram,
-  Rourkela|Raurkela, Shimla|Simla, Shivamogga|Shimoga, Sri Vijaya Puram|Port Blair,
-  Thanjavur|Tanjore, Theni|Teni, Thiruvananthapuram|Trivandrum, Thoothukudi|Tuticorin,
-  Thrissur|Trichur, Tiruchirappalli|Trichy, Tumakuru|Tumkur, Vadodara|Baroda,
-  Varanasi|Banaras|Benares|Kashi, Vijayapura|Bijapur, Vijayawada|Bezawada, Visakhapatnam|Vizag`;
+  Ballari|Bellary, Bardhaman|Burdwan|Barddhaman, Bathinda|Bhatinda, Belagavi|Belgaum,
+  Bengaluru|Bangalore, Bhubaneswar|Bhubaneshwar, Chennai|Madras, Chikkaballapura|Chik Ballapur,
+  Chikkamagaluru|Chikmagalur, Dehradun|Dehra Dun, Delhi|New Delhi, Dharamshala|Dharamsala,
+  Dhule|Dhulia, Gurugram|Gurgaon, Guwahati|Gauhati, Hosapete|Hospet, Howrah|Haora, Hubballi|Hubli,
+  Jalandhar|Jullundur, Kadapa|Cuddapah, Kalaburagi|Gulbarga, Kannur|Cannanore,
+  Kochi|Cochin|Ernakulam, Kolkata|Calcutta, Kollam|Quilon, Kozhikode|Calicut, Kullu|Kulu,
+  Mangaluru|Mangalore, Margao|Madgaon, Mumbai|Bombay, Mysuru|Mysore, Nainital|Naini Tal,
+  Narmadapuram|Hoshangabad, Nashik|Nasik, Ooty|Udhagamandalam, Palakkad|Palghat, Panaji|Panjim,
+  Prayagraj|Allahabad, Puducherry|Pondicherry|Pondy, Pune|Poona, Purnia|Purnea,
+  Rajahmundry|Rajamahendravaram, Rourkela|Raurkela, Shimla|Simla, Shivamogga|Shimoga,
+  Sri Vijaya Puram|Port Blair, Thanjavur|Tanjore, Theni|Teni, Thiruvananthapuram|Trivandrum,
+  Thoothukudi|Tuticorin, Thrissur|Trichur, Tiruchirappalli|Trichy, Tumakuru|Tumkur,
+  Vadodara|Baroda, Varanasi|Banaras|Benares|Kashi, Vijayapura|Bijapur, Vijayawada|Bezawada,
+  Visakhapatnam|Vizag`;
 
 const NAMES_BY_NAME = new Map(
   CITY_NAMES.split(',').flatMap((city) => {
@@ -22,6 +24,12 @@ const NAMES_BY_NAME = new Map(
     return names.map((name) => [name.toLowerCase(), names]);
   }),
 );
+
+/** Official names that GeoNames lacks, by its id, since other towns share the name in use. */
+export const OFFICIAL_NAMES: Record<string, string> = {
+  1261012: 'Dharashiv', // Osmanabad
+  1278149: 'Chhatrapati Sambhajinagar', // Aurangabad
+};
 
 export interface CityNames {
   present: string;

@@ -72,6 +72,7 @@ describe('readLandmarks', () => {
   it.each([
     ['', 'Line 1: the header lacks name, kind, city, lat, lon.'],
     ['Title\nname,kind,city,lat', 'Line 2: the header lacks lon.'],
+    [`${HEADER}\n,,,,,,\n`, 'There are no places under the header.'],
     [`${HEADER},lat`, 'Line 1: the header has lat twice.'],
   ])('refuses the header %j', (csv, problem) => {
     expect(() => readLandmarks(csv)).toThrow(problem);

@@ -1,9 +1,10 @@
 import { codePointCount, LIMITS } from '@seatfolk/core';
 
-import { FIELD_SEPARATOR, type ListedPlace } from '../../mobile-app/services/places/listFormat';
+import { FIELD_SEPARATOR } from '../../mobile-app/services/places/listFormat';
 import { PLACE_KINDS, type PlaceKind } from '../../mobile-app/services/places/types';
 import { wordsOf } from '../../mobile-app/services/places/words';
 import { indianCityNames, instituteInFull } from './indianNames';
+import type { NamedPlace } from './namedPlace';
 import { readSheet, SheetError } from './sheet';
 
 const REQUIRED_COLUMNS = ['name', 'kind', 'city', 'lat', 'lon'];
@@ -13,7 +14,7 @@ const IMPORTANCE = [0.35, 0.45, 0.55, 0.7, 0.85];
 const USUAL_GRADE = '3';
 
 /** A row of the sheet, which says nothing of clocks or countries. */
-export type Landmark = Omit<ListedPlace, 'country' | 'timeZone'>;
+export type Landmark = Omit<NamedPlace, 'country' | 'timeZone'>;
 
 class RowError extends Error {}
 
@@ -86,6 +87,7 @@ function readLandmark(columns: string[], cells: string[]): Landmark {
 /** Reads the landmarks CSV, or throws a `SheetError` that names every bad row. */
 export function readLandmarks(csv: string): Landmark[] {
   const { columns, rows } = readSheet(csv, REQUIRED_COLUMNS);
+  if (rows.length === 0) throw new SheetError(['There are no places under the header.']);
   const landmarks: Landmark[] = [];
   const problems: string[] = [];
   const linesById = new Map<string, number>();

@@ -3,18 +3,12 @@ import { describe, expect, it } from 'vitest';
 import { decodeArea, decodePlace } from '../../mobile-app/services/places/listFormat';
 import { mergeList } from './list';
 
-function listed(id, kind, lat = 13) {
-  const place = { label: 'Malpe', lat, lon: 74.7, sourceId: `test:${id}` };
-  return {
-    place,
-    kind,
-    area: 'Udupi',
-    areaAliases: 'Odipu',
-    country: 'IN',
-    timeZone: 'Asia/Kolkata',
-    importance: 0.5,
-    aliases: ['MLP'],
-  };
+const INDIA = { country: 'IN', timeZone: 'Asia/Kolkata' };
+const NEPAL = { country: 'NP', timeZone: 'Asia/Kathmandu' };
+
+function named(label, kind, lat, where = {}) {
+  const place = { label, lat, lon: 84.85, sourceId: `${kind}:${label}-${lat}` };
+  return { place, kind, area: 'Raxaul', areaAliases: '', importance: 0.5, aliases: [], ...where };
 }
 
 function merged(landmarks, openData) {
@@ -24,20 +18,30 @@ function merged(landmarks, openData) {
 }
 
 describe('mergeList', () => {
+  const raxaul = named('Raxaul', 'city', 26.9, INDIA);
+  const birgunj = named('Birgunj', 'city', 27, NEPAL);
+
   it('lets a neighbourhood stand for the town of the same name at the same spot', () => {
-    const [neighbourhood, farNamesake] = [listed('a', 'locality'), listed('c', 'city', 14)];
-    expect(merged([neighbourhood], [listed('b', 'city'), farNamesake])).toEqual([
-      neighbourhood,
-      farNamesake,
-    ]);
+    const neighbourhood = named('Raxaul', 'locality', 26.9);
+    const farNamesake = named('Raxaul', 'city', 25, INDIA);
+    const places = merged([neighbourhood], [raxaul, farNamesake]).map(({ place }) => place);
+    expect(places).toEqual([farNamesake.place, neighbourhood.place]);
   });
 
   it('keeps a town beside the station that is named after it', () => {
-    expect(merged([listed('a', 'railway')], [listed('b', 'city')])).toHaveLength(2);
+    expect(merged([named('Raxaul', 'railway', 26.9)], [raxaul])).toHaveLength(2);
+  });
+
+  it.each([
+    ['its own city', 'Raxaul', INDIA],
+    ['the nearest place, if its city is not listed', 'Alau', NEPAL],
+  ])('gives a landmark the country and zone of %s', (_what, area, where) => {
+    const stand = { ...named('Stand', 'bus', 26.99), area };
+    expect(merged([stand], [raxaul, birgunj])[0]).toMatchObject({ kind: 'bus', ...where });
   });
 
   it('refuses a list that is too big to bundle', () => {
-    const many = Array.from({ length: 20_000 }, (_, id) => listed(String(id), 'bus'));
-    expect(() => mergeList(many, [listed('town', 'city')])).toThrow('over its limit of 600000');
+    const many = Array.from({ length: 20_000 }, (_, id) => named(`Stand ${id}`, 'bus', 26.9));
+    expect(() => mergeList(many, [raxaul])).toThrow('over its limit of 750000');
   });
 });

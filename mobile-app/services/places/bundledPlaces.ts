@@ -1,9 +1,12 @@
 import type { Point } from '@seatfolk/core';
 
-import { eachPlace, NEARBY_METERS, nearestListed } from './catalogue';
+import { candidatesFor } from './candidates';
+import { allPlaces, eachPlace, NEARBY_METERS, nearestListed } from './catalogue';
+import { kindNamedBy } from './kindWords';
 import type { ListedPlace } from './listFormat';
-import { createPlaceIndex, type PlaceIndex } from './placeIndex';
-import { bestOf } from './ranking';
+import { openIndex } from './placeIndex';
+import { bestOf, nearestOf } from './ranking';
+import { typedWords } from './typedText';
 import type { PlaceService, Suggestion } from './types';
 
 /** Short enough to leave room in every frame for touches and drawing. */
@@ -13,39 +16,39 @@ function pause(): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, 0));
 }
 
-async function buildIndex(): Promise<PlaceIndex> {
-  const index = createPlaceIndex();
+async function decodeInSlices(): Promise<void> {
   let sliceStart = Date.now();
-  for (const listed of eachPlace()) {
-    index.add(listed);
-    if (Date.now() - sliceStart >= SLICE_MS) {
-      await pause();
-      sliceStart = Date.now();
-    }
+  openIndex();
+  for (const places = eachPlace(); !places.next().done;) {
+    if (Date.now() - sliceStart < SLICE_MS) continue;
+    await pause();
+    sliceStart = Date.now();
   }
-  return index;
+}
+
+function search(text: string, near: Point | null): ListedPlace[] {
+  const words = typedWords(text);
+  const wanted = kindNamedBy(words);
+  if (!wanted) return bestOf(candidatesFor(words, near), near);
+  const ofKind = allPlaces().filter(({ kind }) => kind === wanted);
+  return nearestOf(ofKind, near);
 }
 
 function toSuggestion({ place, kind, area }: ListedPlace): Suggestion {
   return { place, kind, area };
 }
 
-async function nearest(point: Point): Promise<Suggestion | null> {
-  const closest = nearestListed(point, NEARBY_METERS);
-  return closest && toSuggestion(closest);
-}
-
-/** Suggests from the bundled list. Nothing is decoded or indexed until it is first asked. */
+/** Suggests from the bundled list. A search decodes what it needs, and never waits for `prepare`. */
 export function createPlaceService(): PlaceService {
-  let index: Promise<PlaceIndex> | undefined;
-  const ready = (): Promise<PlaceIndex> => (index ??= buildIndex());
+  let prepared: Promise<void> | undefined;
   return {
     async suggest(text, near = null) {
-      return bestOf((await ready()).find(text), near).map(toSuggestion);
+      return search(text, near).map(toSuggestion);
     },
-    nearest,
-    async prepare() {
-      await ready();
+    async nearest(point) {
+      const closest = nearestListed(point, NEARBY_METERS);
+      return closest && toSuggestion(closest);
     },
+    prepare: () => (prepared ??= decodeInSlices()),
   };
 }

@@ -42,6 +42,22 @@ describe('allPlaces', () => {
     expect(new Set(allPlaces().map(({ place }) => place.sourceId)).size).toBe(allPlaces().length);
   });
 
+  it.each([
+    ['iata:LKO', 'Lucknow Airport (LKO)'],
+    ['geonames:1275339', 'Mumbai'],
+    ['landmark:koramangala-bengaluru', 'Koramangala'],
+    ['landmark:tuticorin-airport-thoothukudi', 'Thoothukudi Airport (TCR)'],
+  ])('keeps the id %s, which phones have stored', (sourceId, label) => {
+    expect(allPlaces().find(({ place }) => place.sourceId === sourceId).place.label).toBe(label);
+  });
+
+  it('labels every airport briefly, with its code', () => {
+    const labels = allPlaces().flatMap(({ kind, place }) =>
+      kind === 'airport' ? place.label : [],
+    );
+    expect(labels.filter((label) => !/^.{3,22} Airport \([A-Z]{3}\)$/.test(label))).toEqual([]);
+  });
+
   it('decodes the list once', () => {
     expect(allPlaces()).toBe(allPlaces());
   });

@@ -14,6 +14,8 @@ const areas = lazyTable(list.areas, '\n', decodeArea);
 const places = lazyTable(list.places, '\n', (row) => decodePlace(row, areas.at));
 let everyPlace: ListedPlace[] | undefined;
 
+export const placeAt: (position: number) => ListedPlace = places.at;
+
 /** Decodes each place when it is first reached, so that a caller can pause part-way. */
 export function* eachPlace(): Generator<ListedPlace> {
   const count = places.rows().length;

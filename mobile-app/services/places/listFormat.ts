@@ -12,10 +12,6 @@ export interface Area {
 export interface ListedPlace extends Suggestion, Area {
   /** From 0 to 1. */
   importance: number;
-  /** Codes, and short and former names. */
-  aliases: string[];
-  /** Other names of its city, so that "bombay airport" finds Mumbai's. */
-  areaAliases: string;
 }
 
 export const FIELD_SEPARATOR = '|';
@@ -45,14 +41,11 @@ export function encodePlace(listed: ListedPlace, areaPosition: number): string {
     Number(lat.toFixed(COORDINATE_DECIMALS)),
     Number(lon.toFixed(COORDINATE_DECIMALS)),
     Math.round(listed.importance * 100),
-    listed.areaAliases,
-    ...listed.aliases,
   ].join(FIELD_SEPARATOR);
 }
 
 export function decodePlace(row: string, areaAt: (position: number) => Area): ListedPlace {
-  const [id = '', kind, label = '', areaPosition, lat, lon, percent, areaAliases = '', ...aliases] =
-    row.split(FIELD_SEPARATOR);
+  const [id = '', kind, label = '', areaPosition, lat, lon, percent] = row.split(FIELD_SEPARATOR);
   const { area, country, timeZone } = areaAt(Number(areaPosition));
   const sourceId = id.includes(':') ? id : USUAL_SOURCE + id;
   return {
@@ -62,7 +55,5 @@ export function decodePlace(row: string, areaAt: (position: number) => Area): Li
     country,
     timeZone,
     importance: Number(percent) / 100,
-    areaAliases,
-    aliases,
   };
 }

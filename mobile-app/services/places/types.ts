@@ -24,6 +24,6 @@ export interface PlaceService {
   /** Best first. Places close to `near` rank higher. */
   suggest(text: string, near?: Point | null): Promise<Suggestion[]>;
   nearest(point: Point): Promise<Suggestion | null>;
-  /** Readies the index while the person reaches for the keyboard. */
+  /** Decodes the list ahead of need, in slices that leave the app free to draw. */
   prepare(): Promise<void>;
 }

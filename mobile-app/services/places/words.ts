@@ -1,5 +1,7 @@
 const BEYOND_ASCII = /[^ -~]/;
 const ACCENTS = /[\u0300-\u036f]/g;
+/** Joiners and the dot under a letter, which one Indian keyboard types and another does not. */
+const OPTIONAL_MARKS = /\u200c|\u200d|\u093c|\u09bc|\u0a3c|\u0abc|\u0b3c/g;
 const APOSTROPHES = /['`‘’ʻʼ]/g;
 const ASCII_WORDS = /[a-z]+|\d+/g;
 const ANY_WORDS = /[\p{L}\p{M}]+|\p{N}+/gu;
@@ -15,6 +17,7 @@ function split(text: string): string[] {
     .normalize('NFKD')
     .toLowerCase()
     .replace(ACCENTS, '')
+    .replace(OPTIONAL_MARKS, '')
     .replace(/[ßæøđłı]/g, (letter) => PLAIN_LETTERS[letter] ?? letter);
   return plain.match(ANY_WORDS) ?? [];
 }
