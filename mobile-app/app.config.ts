@@ -12,7 +12,7 @@ import { version } from './package.json';
 const APP_ID = 'app.seatfolk';
 
 /** Both stores want it higher in each upload. */
-const BUILD_NUMBER = 1;
+const BUILD_NUMBER = 2;
 
 /** Expo's template and the libraries ask for these, and Seatfolk uses none. */
 const UNUSED_PERMISSIONS = [
@@ -45,6 +45,7 @@ export default function appConfig(): ExpoConfig {
     primaryColor: colors.accentFill,
     icon: './assets/icon.png',
     extra,
+    experiments: { reactCompiler: true },
     ios: {
       bundleIdentifier: APP_ID,
       buildNumber: String(BUILD_NUMBER),
@@ -74,6 +75,8 @@ export default function appConfig(): ExpoConfig {
         : [],
     },
     plugins: [
+      // Built with Xcode 27, an app without the scene lifecycle does not launch.
+      ['expo-build-properties', { ios: { enableSceneSupport: true } }],
       [
         'expo-splash-screen',
         { image: './assets/splash.png', imageWidth: 104, backgroundColor: colors.page },

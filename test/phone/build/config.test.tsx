@@ -33,6 +33,12 @@ describe('a release', () => {
     });
   });
 
+  test('starts from Expo’s scene delegate, as Xcode 27 requires', () => {
+    expect(release.infoPlist.UIApplicationSceneManifest.UISceneConfigurations).toMatchObject({
+      UIWindowSceneSessionRoleApplication: [{ UISceneDelegateClassName: 'EXExpoAppSceneDelegate' }],
+    });
+  });
+
   test('may ask whether WhatsApp is installed', () => {
     expect(release.infoPlist.LSApplicationQueriesSchemes).toEqual(['whatsapp']);
     expect(release.manifest.queries).toContainEqual({
