@@ -2,7 +2,7 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 
-import { format } from 'prettier';
+import { format, resolveConfig } from 'prettier';
 
 import { readCountries } from './countries';
 import { LANDMARKS_FILE, LIST_FILE } from './files';
@@ -13,7 +13,8 @@ const [landmarksFile = LANDMARKS_FILE, listFile = LIST_FILE] = process.argv.slic
 
 try {
   const list = await buildList(readFileSync(landmarksFile, 'utf8'));
-  const countries = await format(JSON.stringify(readCountries()), { parser: 'json' });
+  const style = await resolveConfig(LIST_FILE);
+  const countries = await format(JSON.stringify(readCountries()), { ...style, parser: 'json' });
   writeFileSync(listFile, list);
   writeFileSync(join(dirname(listFile), 'countries.json'), countries);
   console.log(`Wrote ${listFile} (${Math.round(Buffer.byteLength(list) / 1000)} KB).`);
