@@ -112,6 +112,7 @@ describe('suggest', () => {
   it.each([
     ['JKIA', NAIROBI, ['Nairobi Airport (NBO)']],
     ['RGIA', CHENNAI, ['Hyderabad Airport (HYD)']],
+    ['blr airport', DELHI, ['Bengaluru Airport (BLR)']],
     ['Kilimani', NAIROBI, []],
     ['Kullu', CHENNAI, ['Kullu', 'Kullu Airport (KUU)']],
   ])('makes no far-off guess at %s', async (text, near, expected) => {

@@ -91,8 +91,10 @@ export function candidatesFor(words: string[], near: Point | null): Candidate[] 
   const letters = words.join('');
   if (letters.length <= 1) return letters ? startingWithLetter(letters) : [];
   const asSpaced = withEveryWord(words, fitsDespiteTypo);
+  // Both the spacing and the spelling are doubted only if the words as typed find nothing certain.
+  const isCertain = asSpaced.some(({ reachMeters }) => reachMeters === Infinity);
   const closedUp = closedUpReadings(words).flatMap((reading) =>
-    withEveryWord(reading, fitsInAnySpelling),
+    withEveryWord(reading, isCertain ? fitsAsTyped : fitsInAnySpelling),
   );
   const found = withinReach(asSpaced.concat(closedUp), near);
   return found.length > 0 ? found : withinReach(withSomeWords(words), near);
