@@ -4,14 +4,15 @@ import {
   applyAction,
   codeVerifySchema,
   HOUR,
-  isMatch,
+  fitOf,
+  readPhone,
   newRideSchema,
   openRide,
   parse,
-  profileSchemaFor,
+  profileSchema,
   rankMatches,
   RefusalError,
-  searchFormSchema,
+  searchSchema,
   viewOf,
   type Actor,
   type RideAction,
@@ -28,7 +29,7 @@ const AIRPORT = { label: 'Airport', lat: 13.1986, lon: 77.7066, sourceId: 'iata:
 
 const PROFILE = {
   name: 'Asha',
-  phone: '98450 12345',
+  phone: '+91 98450 12345',
   whatsapp: true,
   gender: 'female',
   role: 'passenger',
@@ -43,11 +44,15 @@ const NEW_RIDE = {
   partySize: 1,
 };
 
-const readProfile = (fields: object) => parse(profileSchemaFor('IN'), { ...PROFILE, ...fields });
+const readProfile = (fields: object) => parse(profileSchema, { ...PROFILE, ...fields });
 const readRide = (fields: object) => parse(newRideSchema, { ...NEW_RIDE, ...fields }, CLOCK);
 
 function person(name: string, fields: object = {}): Actor {
-  return { id: name, profile: { ...readProfile({ name, ...fields }), pushEnabled: true } };
+  return {
+    id: name,
+    profile: { ...readProfile({ name, ...fields }), pushEnabled: true },
+    blockedIds: [],
+  };
 }
 
 const asha = person('Asha');
@@ -83,11 +88,11 @@ const suggestionsFor = (...texts: string[]) =>
 
 export const CASES: Record<string, () => unknown> = {
   'an address and a code as they are pasted': () =>
-    parse(codeVerifySchema, { email: ' Ａsha@Example.com\u200b', code: '१२३ ४५६' }),
+    parse(codeVerifySchema, { email: ' Ａsha.d’mello@Bücher.example\u200b', code: '१२३ ४५६' }),
   'names in any script': () =>
     ['  आशा   राव ', 'Zoe\u0308', 'Asha 👩‍👩‍👧'].map((name) => readProfile({ name })),
   'phone numbers': () =>
-    ['098450-12345', '+44 7400 123456', '९८४५०१२३४५'].map((phone) => readProfile({ phone })),
+    ['098450-12345', '+44 7400 123456', '९८४५०१२३४५'].map((phone) => readPhone(phone, 'IN')),
   'a bad profile': () =>
     refusalOf(() => readProfile({ name: '\u200b', phone: '12', role: 'driver' })),
   'times in each form': () =>
@@ -140,8 +145,8 @@ export const CASES: Record<string, () => unknown> = {
       time: '2030-01-15T04:20:00Z',
       seats: 2,
     };
-    const [query, ride] = [parse(searchFormSchema, form, CLOCK), rideAfter([])];
-    return [isMatch(ride, query, ravi, NOW), rankMatches([ride], query)];
+    const [query, ride] = [parse(searchSchema, form, CLOCK), viewOf(rideAfter([]), ravi, NOW)!];
+    return [fitOf(ride, query, ravi.profile, NOW), rankMatches([ride], query)];
   },
 
   'places by name, code and initials': () =>

@@ -5,16 +5,20 @@ export const REFUSAL_STATUS = {
   passkey_invalid: 401,
   profile_required: 403,
   not_allowed: 403,
+  banned: 403,
   not_available: 404,
   seats_taken: 409,
   already_joined: 409,
   already_created: 409,
   ride_closed: 409,
+  ride_changed: 409,
   ride_locked: 409,
   profile_locked: 409,
   driver_taken: 409,
   driver_busy: 409,
   ride_limit: 409,
+  alert_limit: 409,
+  block_limit: 409,
   too_large: 413,
   rate_limited: 429,
   internal: 500,
@@ -62,3 +66,7 @@ export const TOO_MANY_REQUESTS = refusal(
   'Too many requests. Try again in a minute.',
 );
 export const RIDE_ID_TAKEN = invalidFields({ id: 'That ride id is already in use.' });
+export const UNAVAILABLE = refusal(
+  'unavailable',
+  'Seatfolk is unavailable right now. Try again in a moment.',
+);

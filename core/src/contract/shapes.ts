@@ -58,15 +58,25 @@ export interface PasskeySummary {
   createdAt: string;
 }
 
+/** An amount in whole units of an ISO 4217 currency. */
+export interface Fare {
+  amount: number;
+  currency: string;
+}
+
 /** The part of a ride that its creator writes and may edit. */
 export interface RidePlan {
   pickup: Place;
   destination: Place;
   departAt: string;
+  /** The pickup's IANA zone, in which the ride's times are shown. */
+  timeZone: string | null;
   carSize: CarSize;
   needsDriver: boolean;
   girlsOnly: boolean;
   note: string;
+  /** The creator's estimate for the whole cab. */
+  fare: Fare | null;
 }
 
 export interface NewRide extends RidePlan {
@@ -74,19 +84,37 @@ export interface NewRide extends RidePlan {
   partySize: number;
 }
 
-export interface Member {
+export interface Person {
   userId: string;
   name: string;
-  partySize: number;
-  isCreator: boolean;
-  contact: Contact | null;
 }
 
-export interface Driver {
-  userId: string;
-  name: string;
+/** Someone who is on a ride. */
+export interface Participant extends Person {
   contact: Contact | null;
+  /** False on a girls-only ride until a passenger shares its numbers with them. */
+  confirmed: boolean;
+}
+
+export interface Member extends Participant {
+  partySize: number;
+  isCreator: boolean;
+}
+
+export interface Driver extends Participant {
   vehicle: { make: string; plate: string | null; seats: CarSize };
+}
+
+export interface TrackRecord {
+  /** The month of their first sign-in, such as `2030-01`. */
+  since: string;
+  completedRides: number;
+}
+
+export interface Report {
+  rideId: string;
+  userId: string;
+  text: string;
 }
 
 /** A ride as one person may see it. */
@@ -97,12 +125,16 @@ export interface Ride extends RidePlan {
   seatsTaken: number;
   members: Member[];
   /** People who left and could join again. Only the creator gets them. */
-  leavers: { userId: string; name: string }[];
+  leavers: Person[];
   othersEverJoined: boolean;
   driver: Driver | null;
   viewer: ViewerRole;
+  viewerConfirmed: boolean;
+  /** The viewer was on the ride, and cannot come back. */
+  viewerBarred: boolean;
   createdAt: string;
   updatedAt: string;
+  endedAt: string | null;
 }
 
 export interface Closeness {
@@ -123,6 +155,11 @@ export interface SearchQuery<End extends Point = Point> {
   destination: End;
   time: string;
   seats: number;
+}
+
+/** A search saved on the server, whose owner is told of new rides. */
+export interface Alert extends SearchQuery<Place> {
+  id: string;
 }
 
 export interface Page {

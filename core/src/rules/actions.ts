@@ -7,8 +7,10 @@ import {
   SEATS_TAKEN,
 } from '../contract/refusals';
 import type { Ride, RidePlan } from '../contract/shapes';
+import { whyTooBusy, type Commitments } from './commitments';
 import { whyNot } from './permissions';
 import {
+  agreesWith,
   capacityProblem,
   departureProblem,
   girlsOnlyRefusal,
@@ -18,23 +20,32 @@ import {
   routeProblem,
 } from './plan';
 import {
+  holdsSeat,
   joinedMembers,
   membershipOf,
+  peopleIdsOf,
   personOf,
   type Actor,
   type Membership,
   type RideRecord,
 } from './record';
-import { revise, type Revision } from './revision';
+import { remindersDueBy } from './reminders';
+import { revise, withPerson, type Revision } from './revision';
 import { freeSeats } from './seats';
 import { isWaiting } from './status';
 import { viewOf } from './visibility';
 
+/** `seen` is what the person was shown of the ride, and `replaces` a ride of theirs to give up. */
 export type RideAction =
-  | { type: 'join' | 'party'; partySize: number }
-  | { type: 'remove'; userId: string }
+  | { type: 'join'; partySize: number; seen?: Partial<RidePlan>; replaces?: string }
+  | { type: 'accept'; seen?: Partial<RidePlan> }
+  | { type: 'party'; partySize: number }
+  | { type: 'remove' | 'confirm'; userId: string }
   | { type: 'edit'; plan: Partial<RidePlan> }
-  | { type: 'leave' | 'cancel' | 'accept' | 'withdraw' | 'pickup' | 'complete' };
+  | { type: 'leave' | 'cancel' | 'withdraw' | 'pickup' | 'complete' };
+
+const NOT_ON_RIDE = refusal('not_allowed', 'That person is not on this ride.');
+const RIDE_CHANGED = refusal('ride_changed', 'This ride has changed. Check it and try again.');
 
 /**
  * Whether the ride, as `userId` sees it, already shows the action's result. The server answers a
@@ -59,12 +70,16 @@ export function resultStands(action: RideAction, ride: Ride, userId: string): bo
           (person) => person?.userId === action.userId,
         )
       );
-    case 'edit':
+    case 'confirm':
       return (
-        ride.viewer === 'creator' &&
-        isWaiting(ride.status) &&
-        Object.keys(planChanges(ride, action.plan)).length === 0
+        holdsSeat(ride.viewer) &&
+        ride.viewerConfirmed &&
+        [...ride.members, ride.driver].some(
+          (person) => person?.userId === action.userId && person.confirmed,
+        )
       );
+    case 'edit':
+      return ride.viewer === 'creator' && isWaiting(ride.status) && agreesWith(ride, action.plan);
     case 'cancel':
       return ride.viewer === 'creator' && ride.status === 'cancelled';
     case 'accept':
@@ -97,8 +112,9 @@ function seatParty(ride: RideRecord, actor: Actor, partySize: number): Revision 
   const own = membershipOf(ride, actor.id);
   const held = own?.state === 'joined' ? own.partySize : 0;
   if (partySize > held + freeSeats(ride)) throw new RefusalError(SEATS_TAKEN);
+  const confirmed = own?.state === 'joined' && own.confirmed;
   return {
-    ...withMembership(ride, { ...personOf(actor), partySize, state: 'joined' }),
+    ...withMembership(ride, { ...personOf(actor), confirmed, partySize, state: 'joined' }),
     othersEverJoined: ride.othersEverJoined || actor.id !== ride.creatorId,
   };
 }
@@ -106,15 +122,14 @@ function seatParty(ride: RideRecord, actor: Actor, partySize: number): Revision 
 function unseat(ride: RideRecord, userId: string, state: 'left' | 'removed'): Revision {
   const membership = membershipOf(ride, userId);
   if (ride.driver?.userId === userId) {
-    const { name, phone, whatsapp } = ride.driver;
+    const { vehicle, ...person } = ride.driver;
     const partySize = membership?.partySize ?? 0;
     return {
-      ...withMembership(ride, { userId, name, phone, whatsapp, partySize, state }),
+      ...withMembership(ride, { ...person, partySize, state }),
       driver: null,
     };
   }
-  if (!membership)
-    throw new RefusalError(refusal('not_allowed', 'That person is not on this ride.'));
+  if (!membership) throw new RefusalError(NOT_ON_RIDE);
   if (userId === ride.creatorId)
     throw new RefusalError(
       refusal('not_allowed', 'You cannot remove yourself. Cancel the ride instead.'),
@@ -137,17 +152,19 @@ function checkEdit(ride: RideRecord, actor: Actor, wanted: Partial<RidePlan>, no
   enforce(girlsOnlyRefusal(changes.girlsOnly, actor.profile));
 }
 
-function replan(ride: RideRecord, wanted: Partial<RidePlan>): Revision {
+function replan(ride: RideRecord, wanted: Partial<RidePlan>, now: number): Revision {
   const changes = planChanges(ride, wanted);
   const plan = { ...ride, ...changes };
   const locks = planLocks({ ...ride, memberCount: joinedMembers(ride).length });
   const locked = PLAN_FIELDS.find((field) => field in changes && locks[field]);
   const reason = locked ? locks[locked] : capacityProblem(plan, ride.seatsTaken);
   if (reason) throw new RefusalError(refusal('ride_locked', reason));
-  return changes;
+  // A ride that is put off has some of its reminders ahead of it again.
+  const remindersPassed = Math.min(ride.remindersPassed, remindersDueBy(plan.departAt, now));
+  return { ...changes, remindersPassed };
 }
 
-function revisionFor(action: RideAction, ride: RideRecord, actor: Actor): Revision {
+function revisionFor(action: RideAction, ride: RideRecord, actor: Actor, now: number): Revision {
   switch (action.type) {
     case 'join':
     case 'party':
@@ -156,13 +173,16 @@ function revisionFor(action: RideAction, ride: RideRecord, actor: Actor): Revisi
       return unseat(ride, actor.id, 'left');
     case 'remove':
       return unseat(ride, action.userId, 'removed');
+    case 'confirm':
+      if (!peopleIdsOf(ride).includes(action.userId)) throw new RefusalError(NOT_ON_RIDE);
+      return withPerson(ride, action.userId, { confirmed: true });
     case 'edit':
-      return replan(ride, action.plan);
+      return replan(ride, action.plan, now);
     case 'cancel':
       return { status: 'cancelled' };
     case 'accept': {
       const { vehicle } = actor.profile;
-      return { driver: vehicle && { ...personOf(actor), vehicle } };
+      return { driver: vehicle && { ...personOf(actor), confirmed: false, vehicle } };
     }
     case 'withdraw':
       return { driver: null };
@@ -179,11 +199,15 @@ export function applyAction(
   actor: Actor,
   action: RideAction,
   now: number,
+  commitments?: Commitments,
 ): RideRecord {
   const view = viewOf(ride, actor, now);
   if (!view) throw new RefusalError(NOT_AVAILABLE);
   if (isRepeat(action, ride, view, actor)) return ride;
   if (action.type === 'edit') checkEdit(ride, actor, action.plan, now);
   enforce(whyNot(action.type, view, actor.profile, now));
-  return revise(ride, revisionFor(action, ride, actor), now);
+  if ('seen' in action && action.seen && !agreesWith(view, action.seen))
+    throw new RefusalError(RIDE_CHANGED);
+  if (action.type === 'accept' && commitments) enforce(whyTooBusy(commitments));
+  return revise(ride, revisionFor(action, ride, actor, now), now);
 }

@@ -1,15 +1,19 @@
 import { enforce, invalidFields, refusal, RefusalError, RIDE_ID_TAKEN } from '../contract/refusals';
-import type { NewRide } from '../contract/shapes';
+import type { NewRide, Ride } from '../contract/shapes';
 import { isoAt, LIMITS } from './limits';
-import { departureProblem, girlsOnlyRefusal, planChanges } from './plan';
-import { membershipOf, personOf, type Actor, type RideRecord } from './record';
+import { agreesWith, departureProblem, girlsOnlyRefusal } from './plan';
+import { personOf, type Actor, type RideRecord } from './record';
 import { waitingStatus } from './seats';
 
+/** Whether a ride, as its creator sees it, is the one that `request` asks for. */
+export function isCreatedAs(ride: Ride, request: NewRide): boolean {
+  return agreesWith(ride, request) && ride.members[0]?.partySize === request.partySize;
+}
+
 /** Passes if `request` merely repeats the one that saved `saved`, and throws otherwise. */
-export function confirmRepeatedCreate(saved: RideRecord, request: NewRide, actor: Actor): void {
-  if (saved.creatorId !== actor.id) throw new RefusalError(RIDE_ID_TAKEN);
-  const samePlan = Object.keys(planChanges(saved, request)).length === 0;
-  if (!samePlan || membershipOf(saved, actor.id)?.partySize !== request.partySize) {
+export function confirmRepeatedCreate(saved: Ride | null, request: NewRide): void {
+  if (saved?.viewer !== 'creator') throw new RefusalError(RIDE_ID_TAKEN);
+  if (!isCreatedAs(saved, request)) {
     throw new RefusalError(
       refusal('already_created', 'This ride was already saved, with your earlier details.'),
     );
@@ -41,8 +45,9 @@ export function openRide(
     status: waitingStatus({ ...plan, seatsTaken: partySize }, false),
     seatsTaken: partySize,
     othersEverJoined: false,
-    memberships: [{ ...personOf(creator), partySize, state: 'joined' }],
+    memberships: [{ ...personOf(creator), confirmed: true, partySize, state: 'joined' }],
     driver: null,
+    remindersPassed: 0,
     createdAt,
     updatedAt: createdAt,
     endedAt: null,

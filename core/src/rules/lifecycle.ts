@@ -1,6 +1,7 @@
+import type { Ride } from '../contract/shapes';
 import { TIMING } from './limits';
-import type { RideRecord } from './record';
-import { revise, type Revision } from './revision';
+import { personOf, type Actor, type RideRecord } from './record';
+import { revise, withPerson, type Revision } from './revision';
 import { isWaiting } from './status';
 
 /** Ends a ride that nobody ended in time. Any other ride comes back as it is. */
@@ -13,6 +14,26 @@ export function endIfOverdue(ride: RideRecord, now: number): RideRecord {
     return revise(ride, { status: 'completed' }, now);
   }
   return ride;
+}
+
+/** Whether the ride was cancelled only because nobody marked it complete. */
+export function hasLapsed({ status, departAt, endedAt }: Ride): boolean {
+  return (
+    status === 'cancelled' &&
+    endedAt !== null &&
+    Date.parse(endedAt) - Date.parse(departAt) >= TIMING.autoCancelAfter
+  );
+}
+
+/** The ride after one of its people changed their profile. */
+export function withProfile(
+  ride: RideRecord,
+  person: Pick<Actor, 'id' | 'profile'>,
+  now: number,
+): RideRecord {
+  const { memberships, driver } = withPerson(ride, person.id, personOf(person));
+  const vehicle = driver?.userId === person.id && person.profile.vehicle;
+  return revise(ride, { memberships, driver: vehicle ? { ...driver, vehicle } : driver }, now);
 }
 
 /** The ride with no trace of someone who is deleting their account. */

@@ -1,8 +1,9 @@
 import { refusal, type Refusal } from '../contract/refusals';
 import type { Profile, Ride, RideStatus } from '../contract/shapes';
+import { spanInWords } from '../words/times';
 import { TIMING } from './limits';
 import { holdsSeat } from './record';
-import { isWaiting } from './status';
+import { hasEnded, isWaiting } from './status';
 import { mayRideGirlsOnly, vehicleFits } from './visibility';
 
 export type ActionName =
@@ -10,6 +11,7 @@ export type ActionName =
   | 'party'
   | 'leave'
   | 'remove'
+  | 'confirm'
   | 'edit'
   | 'cancel'
   | 'accept'
@@ -17,13 +19,7 @@ export type ActionName =
   | 'pickup'
   | 'complete';
 
-/** What both the server's record and the app's copy of a ride can tell. */
-export type RideFacts = Pick<
-  Ride,
-  'viewer' | 'status' | 'departAt' | 'carSize' | 'needsDriver' | 'girlsOnly'
->;
-
-type Guard = (ride: RideFacts, profile: Profile, now: number) => Refusal | null;
+type Guard = (ride: Ride, profile: Profile, now: number) => Refusal | null;
 
 const CLOSED_BECAUSE: Partial<Record<RideStatus, string>> = {
   in_progress: 'This ride is already under way.',
@@ -34,12 +30,12 @@ const CLOSED_BECAUSE: Partial<Record<RideStatus, string>> = {
 const notAllowed = (message: string): Refusal => refusal('not_allowed', message);
 const closed = (message: string): Refusal => refusal('ride_closed', message);
 
-function unlessWaiting(ride: RideFacts): Refusal | null {
+function unlessWaiting(ride: Ride): Refusal | null {
   const cause = CLOSED_BECAUSE[ride.status];
   return cause ? closed(cause) : null;
 }
 
-function unlessBoarding(ride: RideFacts, now: number): Refusal | null {
+function unlessBoarding(ride: Ride, now: number): Refusal | null {
   return (
     unlessWaiting(ride) ??
     (now > Date.parse(ride.departAt) ? closed('The departure time has passed.') : null)
@@ -55,13 +51,20 @@ export function pickupOpensAt(ride: Pick<Ride, 'departAt'>): number {
   return Date.parse(ride.departAt) - TIMING.pickupOpensBefore;
 }
 
-const REMOVED = notAllowed('The creator removed you from this ride.');
+function barred({ viewer }: Ride): Refusal {
+  return notAllowed(
+    viewer === 'removed'
+      ? 'The creator removed you from this ride.'
+      : 'You cannot join this ride again.',
+  );
+}
+
 const NOT_A_MEMBER = notAllowed('You have no seat on this ride.');
 const NOT_THE_DRIVER = notAllowed('You are not the driver of this ride.');
 
 const GUARDS: Record<ActionName, Guard> = {
   join(ride, profile, now) {
-    if (ride.viewer === 'removed') return REMOVED;
+    if (ride.viewerBarred) return barred(ride);
     if (ride.viewer === 'driver') return notAllowed('You are driving this ride.');
     if (ride.girlsOnly && !mayRideGirlsOnly(profile)) return notAllowed('This ride is girls only.');
     return (
@@ -79,11 +82,16 @@ const GUARDS: Record<ActionName, Guard> = {
     return ride.viewer === 'joined' ? unlessWaiting(ride) : NOT_A_MEMBER;
   },
   remove: creatorOnly('remove someone'),
+  confirm(ride) {
+    if (!holdsSeat(ride.viewer) || !ride.viewerConfirmed)
+      return notAllowed('Only a confirmed passenger can share the ride’s numbers.');
+    return hasEnded(ride.status) ? unlessWaiting(ride) : null;
+  },
   edit: creatorOnly('edit this ride'),
   cancel: creatorOnly('cancel this ride'),
   accept(ride, profile) {
     if (profile.role !== 'driver') return notAllowed('Only drivers can accept a ride.');
-    if (ride.viewer === 'removed') return REMOVED;
+    if (ride.viewerBarred) return barred(ride);
     if (holdsSeat(ride.viewer)) return notAllowed('You are a passenger on this ride.');
     if (!vehicleFits(profile, ride)) return notAllowed(`This ride needs a ${ride.carSize}-seater.`);
     if (!isWaiting(ride.status)) return unlessWaiting(ride);
@@ -97,7 +105,9 @@ const GUARDS: Record<ActionName, Guard> = {
     if (ride.viewer !== 'driver') return NOT_THE_DRIVER;
     return (
       unlessWaiting(ride) ??
-      (now < pickupOpensAt(ride) ? closed('Pickup opens one hour before departure.') : null)
+      (now < pickupOpensAt(ride)
+        ? closed(`Pickup opens ${spanInWords(TIMING.pickupOpensBefore)} before departure.`)
+        : null)
     );
   },
   complete(ride, _profile, now) {
@@ -114,7 +124,7 @@ const GUARDS: Record<ActionName, Guard> = {
 /** Why this person may not do this now, or null. The app picks its buttons by it too. */
 export function whyNot(
   action: ActionName,
-  ride: RideFacts,
+  ride: Ride,
   profile: Profile,
   now: number,
 ): Refusal | null {

@@ -1,5 +1,7 @@
 import { refusal, type Refusal } from '../contract/refusals';
-import type { Place, Point, Profile, RidePlan, RideStatus } from '../contract/shapes';
+import type { Point, Profile, RidePlan, RideStatus } from '../contract/shapes';
+import { spanInWords } from '../words/times';
+import { differences } from './differences';
 import { metersBetween } from './geo';
 import { LIMITS, TIMING } from './limits';
 import { capacityOf, type Car } from './seats';
@@ -9,10 +11,12 @@ export const PLAN_FIELDS = [
   'pickup',
   'destination',
   'departAt',
+  'timeZone',
   'carSize',
   'needsDriver',
   'girlsOnly',
   'note',
+  'fare',
 ] as const;
 
 export type PlanField = (typeof PLAN_FIELDS)[number];
@@ -20,8 +24,11 @@ export type PlanLocks = Partial<Record<PlanField, string>>;
 
 export function departureProblem(departAt: string, now: number): string | null {
   const notice = Date.parse(departAt) - now;
-  if (notice < TIMING.shortestNotice) return 'Choose a time at least 10 minutes from now.';
-  return notice > TIMING.longestNotice ? 'Choose a time within the next 30 days.' : null;
+  if (notice < TIMING.shortestNotice)
+    return `Choose a time at least ${spanInWords(TIMING.shortestNotice)} from now.`;
+  return notice > TIMING.longestNotice
+    ? `Choose a time within the next ${spanInWords(TIMING.longestNotice)}.`
+    : null;
 }
 
 export function routeProblem(pickup: Point, destination: Point): string | null {
@@ -42,20 +49,20 @@ export function girlsOnlyRefusal(girlsOnly: boolean | undefined, profile: Profil
     : null;
 }
 
-function samePlace(a: Place, b: Place): boolean {
-  return a.lat === b.lat && a.lon === b.lon && a.label === b.label && a.sourceId === b.sourceId;
-}
-
 /** The fields of `wanted` that differ from `plan`. */
 export function planChanges(plan: RidePlan, wanted: Partial<RidePlan>): Partial<RidePlan> {
-  const changed = PLAN_FIELDS.filter((field) => {
-    if (field === 'pickup' || field === 'destination') {
-      const place = wanted[field];
-      return place !== undefined && !samePlace(plan[field], place);
-    }
-    return wanted[field] !== undefined && wanted[field] !== plan[field];
-  });
-  return Object.fromEntries(changed.map((field) => [field, wanted[field]]));
+  return differences(PLAN_FIELDS, plan, wanted);
+}
+
+export function agreesWith(plan: RidePlan, wanted: Partial<RidePlan>): boolean {
+  return Object.keys(planChanges(plan, wanted)).length === 0;
+}
+
+/** What someone agrees to by joining or accepting a ride. */
+export type Terms = Pick<RidePlan, 'pickup' | 'destination' | 'departAt' | 'girlsOnly' | 'fare'>;
+
+export function termsOf({ pickup, destination, departAt, girlsOnly, fare }: Terms): Terms {
+  return { pickup, destination, departAt, girlsOnly, fare };
 }
 
 /** The fields of a waiting ride that cannot be edited now, each with its reason. */
@@ -69,10 +76,11 @@ export function planLocks(ride: {
   if (hasDriver || ride.memberCount > 1) {
     const because = ride.memberCount > 1 ? 'others are on the ride' : 'a driver is assigned';
     locks.pickup = locks.destination = `The route cannot change while ${because}.`;
-    locks.departAt = `The time cannot change while ${because}.`;
+    locks.departAt = locks.timeZone = `The time cannot change while ${because}.`;
   }
   if (hasDriver) {
     locks.carSize = 'The car cannot change while a driver is assigned.';
+    locks.fare = 'The fare cannot change while a driver is assigned.';
     locks.needsDriver = 'A driver is assigned. Remove them to change this.';
   }
   if (ride.othersEverJoined) locks.girlsOnly = 'Girls only cannot change once someone has joined.';

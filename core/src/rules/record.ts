@@ -1,5 +1,6 @@
 import type {
   Contact,
+  Person,
   Profile,
   RidePlan,
   RideStatus,
@@ -11,14 +12,16 @@ import type {
 export interface Actor {
   id: string;
   profile: Profile;
+  /** Everyone whom they have blocked, and everyone who has blocked them. */
+  blockedIds: string[];
 }
 
-export interface Person extends Contact {
-  userId: string;
-  name: string;
+export interface PersonRecord extends Person, Contact {
+  /** It counts only while the ride is girls only: ask `isConfirmed`. */
+  confirmed: boolean;
 }
 
-export interface Membership extends Person {
+export interface Membership extends PersonRecord {
   /** 0 for a removed driver, who never held a seat. */
   partySize: number;
   state: 'joined' | 'left' | 'removed';
@@ -34,13 +37,15 @@ export interface RideRecord extends RidePlan {
   othersEverJoined: boolean;
   /** In order of first joining, so the creator comes first. */
   memberships: Membership[];
-  driver: (Person & { vehicle: Vehicle }) | null;
+  driver: (PersonRecord & { vehicle: Vehicle }) | null;
+  /** How many of the timed notices are behind it, sent or not. */
+  remindersPassed: number;
   createdAt: string;
   updatedAt: string;
   endedAt: string | null;
 }
 
-export function personOf({ id, profile }: Actor): Person {
+export function personOf({ id, profile }: Pick<Actor, 'id' | 'profile'>): Person & Contact {
   return { userId: id, name: profile.name, phone: profile.phone, whatsapp: profile.whatsapp };
 }
 
@@ -52,6 +57,15 @@ export function joinedMembers(ride: RideRecord): Membership[] {
   return ride.memberships.filter((membership) => membership.state === 'joined');
 }
 
+/** The members and the driver. */
+export function peopleOn(ride: RideRecord): PersonRecord[] {
+  return ride.driver ? [...joinedMembers(ride), ride.driver] : joinedMembers(ride);
+}
+
+export function peopleIdsOf(ride: RideRecord): string[] {
+  return peopleOn(ride).map(({ userId }) => userId);
+}
+
 export function roleOn(ride: RideRecord, userId: string): ViewerRole {
   if (ride.driver?.userId === userId) return 'driver';
   if (ride.creatorId === userId) return 'creator';
@@ -60,4 +74,8 @@ export function roleOn(ride: RideRecord, userId: string): ViewerRole {
 
 export function holdsSeat(role: ViewerRole): boolean {
   return role === 'creator' || role === 'joined';
+}
+
+export function isAboard(role: ViewerRole): boolean {
+  return holdsSeat(role) || role === 'driver';
 }

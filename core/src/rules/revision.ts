@@ -1,5 +1,5 @@
 import { isoAt } from './limits';
-import { joinedMembers, type RideRecord } from './record';
+import { joinedMembers, type PersonRecord, type RideRecord } from './record';
 import { waitingStatus } from './seats';
 import { hasEnded, isWaiting } from './status';
 
@@ -14,4 +14,14 @@ export function revise(ride: RideRecord, revision: Revision, now: number): RideR
   if (isWaiting(next.status)) next.status = waitingStatus(next, next.driver !== null);
   if (hasEnded(next.status)) next.endedAt ??= isoAt(now);
   return next;
+}
+
+export function withPerson(
+  ride: RideRecord,
+  userId: string,
+  changes: Partial<PersonRecord>,
+): Pick<RideRecord, 'memberships' | 'driver'> {
+  const change = <P extends PersonRecord>(person: P): P =>
+    person.userId === userId ? { ...person, ...changes } : person;
+  return { memberships: ride.memberships.map(change), driver: ride.driver && change(ride.driver) };
 }

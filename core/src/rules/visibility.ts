@@ -1,20 +1,20 @@
-import type { Contact, Profile, Ride, ViewerRole } from '../contract/shapes';
+import type { Participant, Profile, Ride } from '../contract/shapes';
+import { isConfirmed } from './confirming';
 import { TIMING } from './limits';
 import {
   holdsSeat,
   joinedMembers,
+  peopleIdsOf,
   roleOn,
   type Actor,
-  type Person,
+  type PersonRecord,
   type RideRecord,
 } from './record';
 import { capacityOf } from './seats';
 import { hasEnded, wantsDriver } from './status';
 
 /** How much of a ride someone sees. Each level includes the ones before it. */
-export type Sight = 'nothing' | 'route' | 'people' | 'contacts';
-
-export type SightFacts = Pick<Ride, 'girlsOnly' | 'needsDriver' | 'carSize' | 'status'>;
+type Sight = 'route' | 'people' | 'contacts';
 
 export function vehicleFits(profile: Profile, ride: Pick<Ride, 'carSize'>): boolean {
   return profile.vehicle !== null && profile.vehicle.seats >= ride.carSize;
@@ -24,13 +24,20 @@ export function mayRideGirlsOnly(profile: Pick<Profile, 'gender'>): boolean {
   return profile.gender === 'female';
 }
 
-export function sightOf(ride: SightFacts, role: ViewerRole, profile: Profile): Sight {
+export function isKeptApart({ blockedIds }: Actor, peopleIds: string[]): boolean {
+  return peopleIds.some((userId) => blockedIds.includes(userId));
+}
+
+function sightOf(ride: RideRecord, actor: Actor): Sight | null {
+  const role = roleOn(ride, actor.id);
   if (role === 'driver') return 'contacts';
-  if (ride.girlsOnly && !mayRideGirlsOnly(profile)) {
-    return wantsDriver(ride) && vehicleFits(profile, ride) ? 'route' : 'nothing';
+  const isBlocked = isKeptApart(actor, peopleIdsOf(ride));
+  if (isBlocked && role === 'none') return null;
+  if (ride.girlsOnly && !mayRideGirlsOnly(actor.profile)) {
+    return wantsDriver(ride) && vehicleFits(actor.profile, ride) ? 'route' : null;
   }
-  if (role === 'removed') return 'route';
-  return holdsSeat(role) ? 'contacts' : 'people';
+  if (holdsSeat(role)) return 'contacts';
+  return role === 'removed' || isBlocked ? 'route' : 'people';
 }
 
 function contactsHaveLapsed(ride: RideRecord, now: number): boolean {
@@ -40,16 +47,20 @@ function contactsHaveLapsed(ride: RideRecord, now: number): boolean {
   );
 }
 
-/** The one place that turns a stored ride into what a person is sent. Null if it is hidden. */
-export function viewOf(ride: RideRecord, actor: Actor, now: number): Ride | null {
+function viewWith(sight: Sight, ride: RideRecord, actor: Actor, now: number): Ride {
   const viewer = roleOn(ride, actor.id);
-  const sight = sightOf(ride, viewer, actor.profile);
-  if (sight === 'nothing') return null;
-
+  const viewerConfirmed = isConfirmed(ride, actor.id);
   const seesPeople = sight !== 'route';
   const seesContacts = sight === 'contacts' && !contactsHaveLapsed(ride, now);
-  const contactOf = ({ phone, whatsapp }: Person): Contact | null =>
-    seesContacts ? { phone, whatsapp } : null;
+  const participant = (
+    { userId, name, phone, whatsapp }: PersonRecord,
+    isReachable: boolean,
+  ): Participant => ({
+    userId,
+    name,
+    contact: seesContacts && isReachable ? { phone, whatsapp } : null,
+    confirmed: isConfirmed(ride, userId),
+  });
   const driver = seesPeople ? ride.driver : null;
 
   return {
@@ -57,32 +68,45 @@ export function viewOf(ride: RideRecord, actor: Actor, now: number): Ride | null
     pickup: ride.pickup,
     destination: ride.destination,
     departAt: ride.departAt,
+    timeZone: ride.timeZone,
     carSize: ride.carSize,
     needsDriver: ride.needsDriver,
     girlsOnly: ride.girlsOnly,
     note: seesPeople ? ride.note : '',
+    fare: ride.fare,
     status: ride.status,
     capacity: capacityOf(ride),
     seatsTaken: ride.seatsTaken,
     members: (seesPeople ? joinedMembers(ride) : []).map((member) => ({
-      userId: member.userId,
-      name: member.name,
+      ...participant(member, viewerConfirmed || member.userId === actor.id),
       partySize: member.partySize,
       isCreator: member.userId === ride.creatorId,
-      contact: contactOf(member),
     })),
     leavers: (seesPeople && viewer === 'creator' ? ride.memberships : [])
       .filter(({ state, userId }) => state === 'left' && userId !== driver?.userId)
       .map(({ userId, name }) => ({ userId, name })),
     othersEverJoined: ride.othersEverJoined,
     driver: driver && {
-      userId: driver.userId,
-      name: driver.name,
-      contact: contactOf(driver),
+      ...participant(driver, true),
       vehicle: { ...driver.vehicle, plate: seesContacts ? driver.vehicle.plate : null },
     },
     viewer,
+    viewerConfirmed,
+    viewerBarred:
+      viewer === 'removed' || (viewer === 'left' && isKeptApart(actor, peopleIdsOf(ride))),
     createdAt: ride.createdAt,
     updatedAt: ride.updatedAt,
+    endedAt: ride.endedAt,
   };
+}
+
+/** The one gate between a stored ride and what a person is sent. Null if it is hidden. */
+export function viewOf(ride: RideRecord, actor: Actor, now: number): Ride | null {
+  const sight = sightOf(ride, actor);
+  return sight && viewWith(sight, ride, actor, now);
+}
+
+/** The reply to someone's own action, which may itself have hidden the ride from them. */
+export function viewAfterActing(ride: RideRecord, actor: Actor, now: number): Ride {
+  return viewWith(sightOf(ride, actor) ?? 'route', ride, actor, now);
 }

@@ -1,5 +1,6 @@
 import { parseISO } from 'date-fns/parseISO';
 import * as yup from 'yup';
+import { visibleOnly, withoutStrayInvisibles } from '../words/text';
 
 /** A schema for a value that must be there. */
 export type Field<T extends NonNullable<unknown>> = yup.MixedSchema<T>;
@@ -59,7 +60,6 @@ export function fieldsOf<Shape extends yup.ObjectShape>(
 
 // Control characters other than tab and newline, and surrogates without their other half.
 const UNSTORABLE = /[^\P{Cc}\t\n]|\p{Cs}/u;
-const INVISIBLE_ONLY = /^[\s\p{Cf}]*$/u;
 
 interface TextRules {
   noun: string;
@@ -75,10 +75,12 @@ export function codePointCount(value: string): number {
 
 export function text({ noun, max, ifEmpty, multiline }: TextRules): Field<string> {
   const tidy = (typed: string): string =>
-    (multiline ? typed.replace(/\r\n?/g, '\n') : typed.replace(/[\t\r\n]+/g, ' ')).trim();
+    withoutStrayInvisibles(
+      multiline ? typed.replace(/\r\n?/g, '\n') : typed.replace(/[\t\r\n]+/g, ' '),
+    );
   return tidied(tidy, ifEmpty ?? `${noun} must be text.`).test(
     rule((value) => {
-      if (ifEmpty && INVISIBLE_ONLY.test(value)) return ifEmpty;
+      if (ifEmpty && visibleOnly(value).trim() === '') return ifEmpty;
       if (value.length > max && codePointCount(value) > max)
         return `${noun} can be up to ${max} characters.`;
       return UNSTORABLE.test(value)
@@ -86,16 +88,6 @@ export function text({ noun, max, ifEmpty, multiline }: TextRules): Field<string
         : null;
     }),
   );
-}
-
-/** Rewrites the digits of any script as 0 to 9. */
-export function asciiDigits(typed: string): string {
-  return typed.normalize('NFKC').replace(/\p{Nd}/gu, (digit) => {
-    const code = digit.codePointAt(0) ?? 0;
-    // Digit blocks start at a multiple of 16, except India's, which start 6 later.
-    const isIndic = code >= 0x0966 && code <= 0x0def;
-    return String((code % 16) - (isIndic ? 6 : 0));
-  });
 }
 
 export function flag(noun: string): Field<boolean> {

@@ -2,7 +2,9 @@ import type { TestContext } from 'yup';
 import { CAR_SIZES, type NewRide } from '../contract/shapes';
 import { LIMITS } from '../rules/limits';
 import { capacityProblem, departureProblem, routeProblem } from '../rules/plan';
+import { isTimeZone } from '../rules/zones';
 import {
+  checked,
   choice,
   fieldsOf,
   flag,
@@ -60,9 +62,35 @@ const needsDriver = flag('Needs a driver');
 const girlsOnly = flag('Girls only');
 const note = text({ noun: 'The note', max: LIMITS.noteLength, multiline: true });
 
+const timeZone = tidied((typed) => typed.trim(), 'A time zone is text.')
+  .test(rule((name) => (isTimeZone(name) ? null : 'Give a time zone such as Asia/Kolkata.')))
+  .nullable();
+
+const fare = fieldsOf(
+  {
+    amount: checked(
+      (value): value is number => Number.isInteger(value),
+      'Enter the fare as a whole number, such as 2000.',
+    ).test(
+      rule((amount) =>
+        amount >= 1 && amount <= LIMITS.fareAmount
+          ? null
+          : `A fare can be from 1 to ${LIMITS.fareAmount.toLocaleString('en')}.`,
+      ),
+    ),
+    currency: tidied(
+      (typed) => /^[A-Z]{3}$/.exec(typed.trim().toUpperCase())?.[0] ?? null,
+      'Give a currency code such as INR.',
+    ),
+  },
+  'A fare is an amount and a currency.',
+).nullable();
+
+export const rideId = tidied(readUuid, 'A ride id must be a UUID.');
+
 /** Checks both the Create Ride form and `POST /rides`. */
 export const newRideSchema = fieldsOf({
-  id: tidied(readUuid, 'A ride id must be a UUID.').optional(),
+  id: rideId.optional(),
   pickup,
   destination,
   departAt,
@@ -77,6 +105,8 @@ export const newRideSchema = fieldsOf({
   ),
   girlsOnly: girlsOnly.default(false),
   note: note.default(''),
+  timeZone: timeZone.default(null),
+  fare: fare.default(null),
 });
 
 export const rideEditSchema = fieldsOf({
@@ -87,6 +117,13 @@ export const rideEditSchema = fieldsOf({
   needsDriver: needsDriver.optional(),
   girlsOnly: girlsOnly.optional(),
   note: note.optional(),
+  timeZone: timeZone.optional(),
+  fare: fare.optional(),
 });
 
 export const partySchema = fieldsOf({ partySize });
+
+const seen = rideEditSchema.optional();
+
+export const joinSchema = fieldsOf({ partySize, seen, replaces: rideId.optional() });
+export const acceptSchema = fieldsOf({ seen });

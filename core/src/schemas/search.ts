@@ -2,7 +2,8 @@ import { SEGMENTS } from '../contract/shapes';
 import { choice, fieldsOf, fromQuery, instant, rule, tidied } from './fields';
 import { destination, latitude, longitude, partySize, pickup, type ClockContext } from './ride';
 
-export const searchFormSchema = fieldsOf({
+/** Checks both the Search form and `POST /me/alerts`. */
+export const searchSchema = fieldsOf({
   pickup,
   destination,
   time: instant.test(
