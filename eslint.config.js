@@ -11,7 +11,8 @@ const STAND_INS = {
 const APP = { regex: 'mobile-app', message: 'What app and server share lives in core.' };
 const SERVER = { regex: 'backend', message: 'What app and server share lives in core.' };
 const NODE = { regex: '^node:', message: 'This code runs on phones.' };
-const SQL = { regex: '^pg$|/repositories/', message: 'Go through the store that is handed in.' };
+const SQL = { regex: '^pg$|/(repositories|database)/', message: 'Go through the store that is handed in.' };
+const RIDES = { regex: '^@seatfolk/|/(repositories|services|store)', message: 'This folder knows no ride.' };
 const NATIVE = {
   regex:
     '^(react-native-(maps|passkeys)|expo-(constants|crypto|secure-store|haptics|linking|localization|location|notifications|splash-screen)|@react-native-async-storage/.*)$',
@@ -54,7 +55,8 @@ export default defineConfig(
   },
   forbid(['core/**'], [STAND_INS, APP, SERVER, NODE]),
   forbid(['backend/**'], [STAND_INS, APP]),
-  forbid(['backend/src/{routes,services,middleware,jobs,push}/**'], [STAND_INS, APP, SQL]),
+  forbid(['backend/src/{routes,services,middleware,jobs,push,pages}/**'], [STAND_INS, APP, SQL]),
+  forbid(['backend/src/database/**'], [STAND_INS, APP, RIDES]),
   forbid(['mobile-app/**'], [STAND_INS, SERVER, NODE, NATIVE]),
   forbid(['mobile-app/device/**'], [STAND_INS, SERVER, NODE]),
 );

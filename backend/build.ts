@@ -3,7 +3,7 @@ import manifest from './package.json';
 
 await build({
   absWorkingDir: import.meta.dirname,
-  entryPoints: ['src/index.ts', 'src/migrate.ts'],
+  entryPoints: ['src/index.ts', 'src/migrate.ts', 'src/ban.ts'],
   outdir: 'dist',
   bundle: true,
   platform: 'node',

@@ -23,8 +23,8 @@ export async function startPanelServer(
 
   app.get('/feed', async (_request, response) => {
     const pushes = stack.push.sent.slice(-SHOWN).map(async ({ userId, title, body }) => {
-      const user = await stack.store.users.byId(userId);
-      return { to: user?.email ?? 'a deleted account', subject: title, text: body };
+      const found = await stack.store.users.byId(userId);
+      return { to: found?.user.email ?? 'a deleted account', subject: title, text: body };
     });
     const feed: PanelFeed = {
       logins,

@@ -2,6 +2,8 @@ import {
   HOUR,
   isoAt,
   MINUTE,
+  type Alert,
+  type Fare,
   type NewRide,
   type Page,
   type Place,
@@ -17,14 +19,20 @@ const place = (label: string, lat: number, lon: number): Place => ({
   sourceId: `seed:${label}`,
 });
 
-const AIRPORT = place('Kempegowda International Airport', 13.1979, 77.7063);
+const AIRPORT = place('Bengaluru Airport (BLR)', 13.1979, 77.7063);
 const IISC = place('Indian Institute of Science', 13.0219, 77.5671);
+const MALLESWARAM = place('Malleswaram', 13.0035, 77.5709);
+
+const rupees = (amount: number): Fare => ({ amount, currency: 'INR' });
+
+const USUAL_PLAN = { carSize: 5, partySize: 1, needsDriver: true, timeZone: 'Asia/Kolkata' };
 
 interface SeedRide {
   creator: Login;
   departsIn: number;
-  plan: Omit<NewRide, 'departAt' | 'girlsOnly'> & { girlsOnly?: boolean };
-  joiner?: Login;
+  plan: Pick<NewRide, 'pickup' | 'destination'> & Partial<NewRide>;
+  /** What is then done to it: by whom, and the end of the route's path. */
+  then?: [Login, string][];
 }
 
 const SEED_RIDES: SeedRide[] = [
@@ -34,11 +42,13 @@ const SEED_RIDES: SeedRide[] = [
     plan: {
       pickup: place('Koramangala', 12.9352, 77.6245),
       destination: place('KSR Bengaluru City Junction', 12.9781, 77.5697),
-      carSize: 5,
-      partySize: 1,
-      needsDriver: true,
+      fare: rupees(300),
       note: 'One backpack. I can wait five minutes.',
     },
+    then: [
+      [LOGINS.asha, 'join'],
+      [LOGINS.ravi, 'driver/accept'],
+    ],
   },
   {
     creator: LOGINS.asha,
@@ -48,23 +58,19 @@ const SEED_RIDES: SeedRide[] = [
       destination: AIRPORT,
       carSize: 7,
       partySize: 2,
-      needsDriver: true,
+      fare: rupees(1800),
       note: 'We have two big bags. Look for us by the library.',
     },
-    joiner: LOGINS.kabir,
   },
   {
     creator: LOGINS.meera,
     departsIn: 24 * HOUR + 20 * MINUTE,
-    plan: {
-      pickup: place('Malleswaram', 13.0035, 77.5709),
-      destination: AIRPORT,
-      carSize: 5,
-      partySize: 3,
-      needsDriver: true,
-      girlsOnly: true,
-      note: '',
-    },
+    plan: { pickup: MALLESWARAM, destination: AIRPORT, partySize: 3, girlsOnly: true },
+  },
+  {
+    creator: LOGINS.kabir,
+    departsIn: 25 * HOUR + 30 * MINUTE,
+    plan: { pickup: MALLESWARAM, destination: AIRPORT, fare: rupees(1200) },
   },
   {
     creator: LOGINS.meera,
@@ -72,13 +78,25 @@ const SEED_RIDES: SeedRide[] = [
     plan: {
       pickup: AIRPORT,
       destination: IISC,
-      carSize: 5,
-      partySize: 1,
       needsDriver: false,
       note: 'I am driving my own car.',
     },
   },
 ];
+
+/** It is saved first, so the last ride is found for it. */
+const SEED_ALERT = {
+  login: LOGINS.asha,
+  departsIn: 73 * HOUR,
+  pickup: AIRPORT,
+  destination: IISC,
+  seats: 1,
+};
+
+function timeIn(ms: number): string {
+  const step = 5 * MINUTE;
+  return isoAt(Math.round((Date.now() + ms) / step) * step);
+}
 
 /** Makes the test logins, and posts each seed ride again unless the last one is still well ahead. */
 export async function seed(stack: Stack): Promise<void> {
@@ -88,18 +106,25 @@ export async function seed(stack: Stack): Promise<void> {
     return stack.call((await stack.signIn(login)).token, body ? 'POST' : 'GET', path, body);
   }
 
-  async function post({ creator, departsIn, plan, joiner }: SeedRide): Promise<void> {
+  async function post({ creator, departsIn, plan, then = [] }: SeedRide): Promise<void> {
     const { rides } = await call<Page>(creator, '/me/rides?segment=created');
     const stillAhead = (ride: Ride): boolean =>
       ride.pickup.sourceId === plan.pickup.sourceId &&
       Date.parse(ride.departAt) > Date.now() + departsIn / 2;
     if (rides.some(stillAhead)) return;
 
-    const step = 5 * MINUTE;
-    const departAt = isoAt(Math.round((Date.now() + departsIn) / step) * step);
-    const ride = await call<Ride>(creator, '/rides', { ...plan, departAt });
-    if (joiner) await call(joiner, `/rides/${ride.id}/join`, { partySize: 1 });
+    const ride = await call<Ride>(creator, '/rides', {
+      ...USUAL_PLAN,
+      ...plan,
+      departAt: timeIn(departsIn),
+    });
+    for (const [login, action] of then)
+      await call(login, `/rides/${ride.id}/${action}`, { partySize: 1 });
   }
+
+  const { login, departsIn, ...trip } = SEED_ALERT;
+  const { alerts } = await call<{ alerts: Alert[] }>(login, '/me/alerts');
+  if (alerts.length === 0) await call(login, '/me/alerts', { ...trip, time: timeIn(departsIn) });
 
   for (const ride of SEED_RIDES) {
     // A login's profile can be edited into one that the rules refuse this ride to.

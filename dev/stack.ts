@@ -4,7 +4,7 @@ import { createLogger } from '../backend/src/lib/logger';
 import { createSmtpMailer } from '../backend/src/lib/mailer';
 import type { Config, Parts } from '../backend/src/parts';
 import { createPostgresLink } from '../backend/src/realtime/postgresLink';
-import { createPostgresStore } from '../backend/src/repositories/postgresStore';
+import { createPostgresStore } from '../backend/src/postgresStore';
 import { startServer, type RunningServer } from '../backend/src/server';
 import { saveProfile } from '../backend/src/services/account';
 import { startSession } from '../backend/src/services/sessions';
@@ -56,9 +56,10 @@ export async function startStack({ storage, config, parts, log }: StackOptions):
       publicUrl: 'http://localhost',
       browserOrigins: [],
       authSecret: randomBytes(32).toString('hex'),
-      trustedProxies: 0,
       requestsPerMinute: 300,
       joinsPerDay: 30,
+      operatorName: 'the Seatfolk dev server',
+      supportEmail: 'support@example.com',
       appleAppIds: [],
       androidPackage: 'app.seatfolk',
       androidCertificates: [],
@@ -77,7 +78,9 @@ export async function startStack({ storage, config, parts, log }: StackOptions):
       const user = await store.users.findOrCreate(email, randomUUID(), clock());
       return startSession(
         { store, clock },
-        user.profile ? user : await saveProfile({ store }, user.id, profile),
+        user.profile
+          ? user
+          : await saveProfile({ store, clock, publish: () => {} }, user.id, profile),
       );
     },
     async call(token, method, path, body) {

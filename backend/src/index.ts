@@ -1,10 +1,11 @@
+import parseAddresses from 'nodemailer/lib/addressparser';
 import { createLogger } from './lib/logger';
 import { createSmtpMailer } from './lib/mailer';
 import { readSettings, serverSettings } from './lib/settings';
 import { onShutdown } from './lib/shutdown';
+import { createPostgresStore } from './postgresStore';
 import { createEmailGateway } from './push/emailGateway';
 import { createPostgresLink } from './realtime/postgresLink';
-import { createPostgresStore } from './repositories/postgresStore';
 import { startServer } from './server';
 
 const settings = readSettings(serverSettings);
@@ -28,6 +29,10 @@ const server = await startServer({
     trustedProxies: settings.TRUST_PROXY,
     requestsPerMinute: settings.RATE_LIMIT_PER_MINUTE,
     joinsPerDay: settings.JOINS_PER_DAY,
+    operatorName: settings.OPERATOR_NAME ?? new URL(settings.PUBLIC_URL).host,
+    supportEmail: settings.SUPPORT_EMAIL ?? parseAddresses(settings.MAIL_FROM)[0]?.address ?? '',
+    appStoreUrl: settings.APP_STORE_URL,
+    playStoreUrl: settings.PLAY_STORE_URL,
     appleAppIds: settings.APPLE_APP_ID ? [settings.APPLE_APP_ID] : [],
     androidPackage: settings.ANDROID_PACKAGE,
     androidCertificates: settings.ANDROID_CERT_SHA256?.match(/[0-9A-F:]+/g) ?? [],

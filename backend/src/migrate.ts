@@ -1,10 +1,11 @@
 import { join } from 'node:path';
-import { applyMigrations } from './lib/migrations';
-import { migrationSettings, readSettings } from './lib/settings';
-import './repositories/pool';
+import { applyMigrations } from './database/migrations';
+import { defaultToSystemUser } from './database/pool';
+import { databaseSettings, readSettings } from './lib/settings';
 
-const { DATABASE_URL } = readSettings(migrationSettings);
+const { DATABASE_URL } = readSettings(databaseSettings);
 try {
+  defaultToSystemUser(DATABASE_URL);
   const applied = await applyMigrations(DATABASE_URL, join(import.meta.dirname, '../migrations'));
   console.log(
     applied.length > 0 ? `Applied ${applied.join(', ')}.` : 'The database is up to date.',

@@ -2,7 +2,7 @@ import type { Clock } from './lib/clock';
 import type { Logger } from './lib/logger';
 import type { Mailer } from './lib/mailer';
 import type { PushGateway } from './push/gateway';
-import type { ClusterLink } from './realtime/cluster';
+import type { ClusterLink } from './realtime/messages';
 import type { Store } from './store';
 
 export interface Config {
@@ -12,9 +12,14 @@ export interface Config {
   /** Origins of web pages that may call the API and use its passkeys. Phones need none. */
   browserOrigins: string[];
   authSecret: string;
-  trustedProxies: number;
+  /** How many proxies stand in front. Without it, one on loopback is trusted. */
+  trustedProxies?: number;
   requestsPerMinute: number;
   joinsPerDay: number;
+  operatorName: string;
+  supportEmail: string;
+  appStoreUrl?: string;
+  playStoreUrl?: string;
   appleAppIds: string[];
   androidPackage: string;
   /** SHA-256 fingerprints of the certificates that sign the Android app. */

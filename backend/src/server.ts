@@ -1,54 +1,69 @@
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { MINUTE } from '@seatfolk/core';
 import { createApp } from './app';
-import { createHttpServer } from './httpServer';
-import { scheduleTimedJob } from './jobs/timedJob';
+import { createHttpServer, finishRequests } from './httpServer';
+import { startMailJob } from './jobs/mail';
+import { startOfferJob } from './jobs/offers';
+import { startTimedJob } from './jobs/timedJob';
+import { repeat, together } from './lib/repeat';
+import { createTurns } from './lib/turns';
 import type { Parts } from './parts';
-import { createNotifier } from './push/notifier';
-import { createSocketGateway } from './push/socketGateway';
 import { createRealtime } from './realtime/realtime';
-import { createAnnouncer, type Context } from './services/context';
+import type { Context } from './services/context';
+
+// Together under the 10 seconds that a container is given to stop.
+const FINISHING_MS = 8000;
+const CLOSING_MS = 1000;
 
 export interface RunningServer {
   port: number;
-  runTimedJob(): Promise<void>;
-  /** Finishes the requests in flight, then closes every part. */
+  /** Runs each background job now, and waits for it. */
+  runJobs(): Promise<void>;
+  /** Finishes the requests and mail in flight, then closes every part. */
   stop(): Promise<void>;
 }
 
+function atMost(ms: number, work: unknown[]): Promise<unknown> {
+  return Promise.race([Promise.all(work), sleep(ms, null, { ref: false })]);
+}
+
 export async function startServer(parts: Parts): Promise<RunningServer> {
+  const { config, logger } = parts;
   const realtime = await createRealtime(parts);
-  const notifier = createNotifier(parts, [createSocketGateway(realtime), parts.pushGateway]);
+  const mailJob = startMailJob(parts);
   const context: Context = {
     ...parts,
-    realtime,
-    notifier,
-    announce: createAnnouncer(realtime, notifier),
+    inTurn: createTurns(),
+    publish(message) {
+      realtime.publish(message);
+      if (message.kind === 'notice') mailJob.wake();
+    },
   };
 
-  // Idle connections outlast a proxy's usual 60 seconds, so that it never reuses a closing one.
-  const http = createHttpServer({ keepAliveTimeout: 65_000 }, createApp(context));
+  const http = createHttpServer(createApp(context));
   realtime.attach(http);
-  await once(http.listen(parts.config.port, parts.config.host), 'listening');
-  const timedJob = scheduleTimedJob(context);
+  await once(http.listen({ port: config.port, host: config.host, backlog: 4096 }), 'listening');
+  const jobs = [
+    repeat('sockets', MINUTE, logger, async () => realtime.closeExpiredSockets()),
+    startTimedJob(context),
+    startOfferJob(context),
+    mailJob,
+  ];
 
   return {
     port: (http.address() as AddressInfo).port,
-    runTimedJob: timedJob.run,
+    async runJobs() {
+      for (const job of jobs) await job.run();
+    },
     async stop() {
-      const closed = once(http.close(), 'close');
-      http.prependListener('request', (_request, response) =>
-        response.setHeader('Connection', 'close'),
-      );
-      // A connection whose request was in flight goes idle later, and would otherwise linger.
-      const reaper = setInterval(() => http.closeIdleConnections(), 50);
+      const finished = finishRequests(http);
       realtime.dropConnections();
-      await Promise.all([closed, timedJob.stop()]);
-      clearInterval(reaper);
-      await notifier.drain();
-      await realtime.close();
+      await atMost(FINISHING_MS, [finished, together(jobs).stop()]);
+      http.closeAllConnections();
       parts.mailer.close();
-      await parts.store.close();
+      await atMost(CLOSING_MS, [parts.clusterLink?.close(), parts.store.close()]);
     },
   };
 }

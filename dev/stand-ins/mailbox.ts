@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import { buffer } from 'node:stream/consumers';
 import PostalMime from 'postal-mime';
-import { SMTPServer } from 'smtp-server';
+import { SMTPServer, type SMTPServerOptions } from 'smtp-server';
 import type { Mail } from '../../backend/src/lib/mailer';
 
 export interface Mailbox {
@@ -13,7 +13,10 @@ export interface Mailbox {
 }
 
 /** A real SMTP server on loopback that keeps what it is sent. */
-export async function startMailbox(onMail?: (mail: Mail) => void): Promise<Mailbox> {
+export async function startMailbox(
+  onMail?: (mail: Mail) => void,
+  demands?: SMTPServerOptions,
+): Promise<Mailbox> {
   const mail: Mail[] = [];
   const server = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
@@ -33,6 +36,7 @@ export async function startMailbox(onMail?: (mail: Mail) => void): Promise<Mailb
           done();
         }, done);
     },
+    ...demands,
   });
   // A sender that is killed resets its connections, which is no fault of the mailbox.
   server.on('error', () => {});

@@ -1,7 +1,7 @@
 import type { Notice } from '@seatfolk/core';
 import type { PushGateway } from '../../backend/src/push/gateway';
 
-export interface SentPush extends Notice {
+export interface SentPush extends Pick<Notice, 'title' | 'body'> {
   userId: string;
 }
 

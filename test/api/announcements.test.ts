@@ -1,66 +1,66 @@
-import { expect, test, vi } from 'vitest';
+import { expect, test } from 'vitest';
 import { HOUR } from '../fakes/clock';
+import { CAMPUS } from '../support/geo';
 import { ok, outcomeOf } from '../support/http';
 import { inTurn } from '../support/lists';
 import { stage } from '../support/scene';
 import { listen } from '../support/sockets';
 import { onBothStores } from '../support/world';
 
-// Who acts and how, on a ride in which status; the event beside `ride.updated`; who is told.
+const NEW_PLATE = { vehicle: { make: 'Innova', plate: 'NEW 1', seats: 7 } };
+const FARE = { fare: { amount: 900, currency: 'INR' } };
+
+// Who acts and how, on a ride in which status; the event beside `ride.updated`; who is told what.
+// prettier-ignore
 const CHANGES = [
-  ['stranger', 'join', 1, 'driver_assigned', ['member.joined'], ['creator', 'driver']],
-  ['leaver', 'join', 1, 'open', ['member.joined'], ['creator']],
-  ['member', 'party', 2, 'driver_assigned', [], []],
-  ['member', 'leave', '', 'driver_assigned', ['member.left'], ['creator', 'driver']],
-  ['creator', 'remove', 'member', 'driver_assigned', ['member.left'], ['driver', 'member']],
-  ['creator', 'remove', 'leaver', 'driver_assigned', [], []],
-  ['creator', 'remove', 'driver', 'driver_assigned', [], ['driver', 'member']],
-  ['creator', 'edit', { carSize: 7 }, 'open', [], ['member']],
-  ['creator', 'edit', { needsDriver: false }, 'open', [], ['member']],
-  ['creator', 'edit', { note: '' }, 'driver_assigned', [], []],
-  ['driver', 'accept', '', 'open', ['driver.assigned'], ['creator', 'member']],
-  ['driver', 'withdraw', '', 'driver_assigned', [], ['creator', 'member']],
-  ['driver', 'pickup', '', 'driver_assigned', [], []],
-  ['driver', 'complete', '', 'in_progress', [], []],
-  ['creator', 'cancel', '', 'driver_assigned', ['ride.cancelled'], ['driver', 'member']],
-  ['creator', 'deleteAccount', '', 'driver_assigned', ['ride.cancelled'], ['driver', 'member']],
-  ['member', 'deleteAccount', '', 'driver_assigned', ['member.left'], ['creator', 'driver']],
-  ['driver', 'deleteAccount', '', 'driver_assigned', [], ['creator', 'member']],
+  ['stranger', 'join', 1, 'driver_assigned', ['member.joined'], { member_joined: 'creator member driver' }],
+  ['leaver', 'join', 1, 'open', ['member.joined'], { member_joined: 'creator member' }],
+  ['member', 'party', 2, 'driver_assigned', [], { party_changed: 'creator driver' }],
+  ['member', 'leave', '', 'driver_assigned', ['member.left'], { member_left: 'creator driver' }],
+  ['creator', 'remove', 'member', 'driver_assigned', ['member.left'], { member_removed: 'driver', you_were_removed: 'member' }],
+  ['creator', 'remove', 'leaver', 'driver_assigned', [], {}],
+  ['creator', 'remove', 'driver', 'driver_assigned', [], { driver_removed: 'member', you_were_removed: 'driver' }],
+  ['creator', 'edit', { carSize: 7 }, 'open', [], { car_changed: 'member' }],
+  ['creator', 'edit', { needsDriver: false }, 'open', [], { car_changed: 'member' }],
+  ['creator', 'edit', FARE, 'open', [], { fare_changed: 'member' }],
+  ['creator', 'edit', { note: 'Back gate' }, 'driver_assigned', [], { note_changed: 'member driver' }],
+  ['driver', 'accept', '', 'open', ['driver.assigned'], { driver_assigned: 'creator member' }],
+  ['driver', 'withdraw', '', 'driver_assigned', [], { driver_withdrew: 'creator member' }],
+  ['driver', 'saveProfile', NEW_PLATE, 'driver_assigned', [], { vehicle_changed: 'creator member' }],
+  ['member', 'saveProfile', { phone: '+919845012345' }, 'in_progress', [], {}],
+  ['driver', 'pickup', '', 'driver_assigned', [], {}],
+  ['driver', 'complete', '', 'in_progress', [], {}],
+  ['creator', 'complete', '', 'driver_assigned', [], { ride_completed: 'member driver' }],
+  ['creator', 'cancel', '', 'driver_assigned', ['ride.cancelled'], { ride_cancelled: 'member driver' }],
+  ['creator', 'deleteAccount', '', 'driver_assigned', ['ride.cancelled'], { ride_cancelled: 'member driver' }],
+  ['member', 'deleteAccount', '', 'driver_assigned', ['member.left'], { member_left: 'creator driver' }],
+  ['driver', 'deleteAccount', '', 'driver_assigned', [], { driver_withdrew: 'creator member' }],
+  ['creator', 'deleteAccount', '', 'in_progress', ['member.left'], { account_deleted: 'member driver' }],
+  ['driver', 'deleteAccount', '', 'in_progress', [], { account_deleted: 'creator member' }],
 ] as const;
 
-async function someoneJoins(server) {
-  const [creator, joiner] = await inTurn(2, server.woman);
-  const ride = await creator.newRide();
-  const socket = await listen(creator);
-  expect(await outcomeOf(joiner.join(ride))).toBe('200');
-  await expect.poll(socket.notices).toHaveLength(1);
-  return { creator, joiner, ride, socket };
-}
-
-onBothStores('events and notifications', (world) => {
-  /** Waits for a later notification, so that earlier ones have had their turn. */
-  async function settle() {
-    const { creator } = await someoneJoins(world);
-    await expect.poll(() => world.push.sent.some(({ userId }) => userId === creator.id)).toBe(true);
-  }
-
-  /** A scene whose own notifications have all arrived, and are left out of `expectTold`. */
+onBothStores('events and notices', (world) => {
+  /** A scene whose own notices are left out of `told`. */
   async function quietScene(status) {
     const { ride, ...people } = await stage(world, status);
-    const told = () =>
-      world.push.sent.flatMap(({ userId }) =>
-        Object.keys(people).filter((kind) => people[kind].id === userId),
-      );
-    // Three joins, a leaving and a removal, then two members hear of the driver.
-    const earlier = status === 'open' ? 5 : 7;
-    await expect.poll(told).toHaveLength(earlier);
+    world.clock.set(ride.departAt);
+    const secrets = [ride.note, 'Back gate', 'NEW 1', ' ZZ', '555'];
 
-    async function expectTold(kinds) {
-      await expect.poll(() => told().length).toBeGreaterThanOrEqual(earlier + kinds.length);
-      await settle();
-      expect(told().slice(earlier).sort()).toEqual(kinds);
+    async function told() {
+      const hearers = {};
+      for (const [name, person] of Object.entries(people)) {
+        const { notices = [] } = (await person.call('GET /me/notices')).body;
+        for (const { kind, body } of notices.filter(
+          ({ createdAt }) => createdAt >= ride.departAt,
+        )) {
+          hearers[kind] = [hearers[kind] ?? [], name].flat().join(' ');
+          expect(body).toMatch(/: \w{3}, \d+ \w{3}, 10:30 AM UTC, .Campus gate. to .Airport/);
+          expect(secrets.filter((secret) => body.includes(secret))).toEqual([]);
+        }
+      }
+      return hearers;
     }
-    return { ride, ...people, expectTold };
+    return { ride, ...people, told };
   }
 
   test.each(CHANGES)(
@@ -69,12 +69,11 @@ onBothStores('events and notifications', (world) => {
       const scene = await quietScene(status);
       const watcher = await listen(await world.man());
       await watcher.watch([scene.ride.id]);
-      const act = () =>
-        scene[actor][action](scene.ride, action === 'remove' ? scene[given] : given);
-      await ok(act());
-      await act();
+      const inputs = action === 'saveProfile' ? [given] : [scene.ride, scene[given] ?? given];
+      await ok(scene[actor][action](...inputs));
+      await scene[actor][action](...inputs);
       await watcher.hears(scene.ride, ['ride.updated', ...events]);
-      await scene.expectTold(told);
+      expect(await scene.told()).toEqual(told);
     },
   );
 
@@ -86,36 +85,57 @@ onBothStores('events and notifications', (world) => {
     expect(await outcomeOf(creator.create({ id: ride.id }))).toBe('200');
     expect(await outcomeOf((await world.man()).join(ride, 4))).toBe('409 seats_taken');
     await socket.hears(ride, []);
-    expect(socket.notices()).toEqual([]);
+    expect(await creator.notices()).toEqual([]);
   });
 
-  test('a ride that lapses tells the creator too', async () => {
-    const { ride, member, expectTold } = await quietScene('driver_assigned');
+  test('a ride that lapses tells everyone the true reason, and mails nobody', async () => {
+    const { ride, member, told } = await quietScene('driver_assigned');
     const socket = await listen(member);
     world.clock.set(ride.departAt, 6 * HOUR);
-    await world.runTimedJob();
+    await world.runJobs();
     await socket.hears(ride, ['ride.updated', 'ride.cancelled']);
-    await expectTold(['creator', 'driver', 'member']);
+    expect(await told()).toEqual({ ride_closed: 'creator member driver' });
+    expect(socket.notices()[0].body).toContain('nobody marked it complete');
+    expect(world.push.sent.filter(({ body }) => body.includes('nobody marked'))).toEqual([]);
   });
 
-  test('someone who switched notifications off gets the events and no notification', async () => {
-    const { ride, creator, member, expectTold } = await quietScene('driver_assigned');
-    await ok(member.saveProfile({ pushEnabled: false }));
+  test('with notifications off, a notice is saved and the events come, but nothing is sent', async () => {
+    const [creator, member] = [await world.woman(), await world.person({ pushEnabled: false })];
+    const ride = await creator.newRide();
+    await ok(member.join(ride));
     const socket = await listen(member);
     await ok(creator.cancel(ride));
-    await expectTold(['driver']);
     await socket.hears(ride, ['ride.updated', 'ride.cancelled']);
+    await world.runJobs();
+    expect(await member.notices()).toMatchObject([{ kind: 'ride_cancelled' }]);
     expect(socket.notices()).toEqual([]);
+    expect(world.push.sent.filter(({ userId }) => userId === member.id)).toEqual([]);
   });
 
-  test('a notification says who did it and on which ride', async () => {
-    const { creator, joiner, socket } = await someoneJoins(world);
-    const notice = {
-      title: 'Someone joined your ride',
-      body: `${joiner.profile.name} joined the ride from Campus gate to Airport.`,
-    };
-    expect(socket.notices()).toEqual([notice]);
-    await expect.poll(() => world.push.sent).toContainEqual({ userId: creator.id, ...notice });
+  test('the event carries the saved notice, in the pickup’s time, with typed text isolated', async () => {
+    const [creator, joiner] = [await world.woman(), await world.person({ name: 'عائشہ خان' })];
+    const ride = await creator.newRide({
+      timeZone: 'Asia/Kolkata',
+      pickup: { ...CAMPUS, label: '{name} $& gate' },
+    });
+    const socket = await listen(creator);
+    await ok(joiner.join(ride));
+    await expect.poll(socket.notices).toEqual(await creator.notices());
+    expect(socket.notices()).toEqual([
+      {
+        id: expect.any(String),
+        kind: 'member_joined',
+        rideId: ride.id,
+        title: 'Someone joined your ride',
+        body: expect.stringMatching(
+          /^\u2068عائشہ خان\u2069 joined: .*, 4:00 PM, \u2068\{name\} \$& gate\u2069 to \u2068Airport\u2069\.$/,
+        ),
+        createdAt: world.clock.in(0),
+        read: false,
+        userId: joiner.id,
+        timeZone: 'Asia/Kolkata',
+      },
+    ]);
   });
 
   test('a push device is registered with the gateway, and may be sent twice', async () => {
@@ -125,43 +145,5 @@ onBothStores('events and notifications', (world) => {
       '204',
     ]);
     await expect.poll(() => world.push.registered).toContainEqual({ userId: person.id, ...device });
-  });
-
-  async function serverWithGateway(send) {
-    // Otherwise the new server would end the earlier tests' rides, and tell their people.
-    await world.runTimedJob();
-    return world.anotherServer({ parts: { pushGateway: { send, register: send } } });
-  }
-
-  test.each([
-    ['works', 0, 1],
-    ['fails once', 1, 2],
-    ['keeps failing', Infinity, 2],
-  ])('a gateway that %s', async (_how, failures, attempts) => {
-    const send = vi.fn(async () => {
-      if (send.mock.calls.length <= failures) throw new Error('The gateway is down.');
-    });
-    const server = await serverWithGateway(send);
-    const { creator, socket } = await someoneJoins(server);
-    await expect.poll(() => send.mock.calls).toHaveLength(attempts);
-    await ok(creator.call('GET /me'));
-    // Stopping waits for any further try.
-    await server.stop();
-    expect(send.mock.calls.map(([userId]) => userId)).toEqual(Array(attempts).fill(creator.id));
-    expect(socket.notices()).toHaveLength(1);
-  });
-
-  test('a gateway that hangs holds up no reply and no other channel', async () => {
-    let release;
-    const hanging = new Promise((resolve) => (release = resolve));
-    const send = vi.fn(() => hanging);
-    const server = await serverWithGateway(send);
-    const { creator, ride } = await someoneJoins(server);
-    expect(await outcomeOf(creator.call('PUT /me/push-device', { deviceInterest: 'pixel' }))).toBe(
-      '204',
-    );
-    expect((await ok(creator.cancel(ride))).status).toBe('cancelled');
-    await expect.poll(() => send.mock.calls).toHaveLength(3);
-    release();
   });
 });

@@ -117,7 +117,7 @@ onBothStores('signing in by code', (world) => {
     });
     expect(world.mailbox.mail.filter(({ to }) => to === email)).toHaveLength(5);
     world.clock.advance(HOUR - MINUTE);
-    await world.runTimedJob();
+    await world.runJobs();
     expect(await ask(world, email)).toMatchObject({
       status: 429,
       headers: { 'retry-after': '60' },
@@ -146,7 +146,7 @@ onBothStores('signing in by code', (world) => {
   test('a sign-in lasts 90 days', async () => {
     const person = await signInByCode(world);
     world.clock.advance(90 * DAY);
-    await world.runTimedJob();
+    await world.runJobs();
     expect(await outcomeOf(person.call('GET /me'))).toBe('200');
     world.clock.advance(1);
     expect(await outcomeOf(person.call('GET /me'))).toBe('401 unauthenticated');

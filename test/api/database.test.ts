@@ -84,12 +84,22 @@ test('of two raw transactions that each count on the same seats, one commits', a
 test('a transaction whose work throws leaves nothing behind', async () => {
   const person = await world.woman();
   const failing = world.store.transaction(async (tx) => {
-    await tx.lockUser(person.id);
-    tx.saveProfile(person.id, { ...person.profile, name: 'Never saved' });
+    await tx.users.lock(person.id);
+    tx.users.saveProfile(person.id, { ...person.profile, name: 'Never saved' });
     throw new Error('Changed its mind.');
   });
   await expect(failing).rejects.toThrow('Changed its mind.');
   expect((await person.newRide()).members[0].name).toBe(person.profile.name);
+});
+
+test('a transaction whose work swallows a failed statement fails', async () => {
+  const person = await world.woman();
+  const failing = world.store.transaction(async (tx) => {
+    tx.users.saveProfile(person.id, { ...person.profile, name: 'Never saved' });
+    await tx.rides.lock('no id').catch(() => null);
+  });
+  await expect(failing).rejects.toMatchObject({ code: '22P02' });
+  expect((await ok(person.call('GET /me'))).profile).toEqual(person.profile);
 });
 
 test.each([
@@ -98,9 +108,10 @@ test.each([
   ['creator', 'deleteAccount', 'DELETE ON users'],
 ])('%s: a %s that fails at the commit stores and announces nothing', async (who, action, write) => {
   const server = await world.anotherServer({ parts: { logger: createLogger('silent') } });
-  await server.runTimedJob();
+  await server.runJobs();
   const scene = await stage(server, 'open');
   const socket = await listen(scene.member);
+  await Promise.all([server.runJobs(), world.runJobs()]);
   const before = await dumpOf(world.databaseUrl);
   await runSql(
     world.databaseUrl,

@@ -22,6 +22,7 @@ onBothStores('driving', (world) => {
       userId: driver.id,
       name,
       contact: { phone, whatsapp: true },
+      confirmed: true,
       vehicle,
     });
     expect(await driver.segmentsWith(ride)).toEqual(['joined']);

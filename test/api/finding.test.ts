@@ -165,11 +165,15 @@ onBothStores('searches and lists', (world) => {
     for (const id of pages[0]) await ok(creator.cancel({ id }));
     expect(idsOf((await ok(creator.page('created', nextCursor))).rides)).toEqual(pages[1]);
 
-    for (const id of pages[1]) await ok(creator.cancel({ id }));
+    // History goes by when rides ended, and the first page of them ended at one moment.
+    for (const id of pages[1].toReversed()) {
+      world.clock.advance(1);
+      await ok(creator.cancel({ id }));
+    }
     for (const person of [creator, member]) {
       expect(await pagesOf((cursor) => person.page('history', cursor))).toEqual([
-        pages[1].toReversed(),
-        pages[0].toReversed(),
+        pages[1],
+        pages[0].toSorted().reverse(),
       ]);
     }
   });
@@ -188,8 +192,11 @@ onBothStores('searches and lists', (world) => {
     expect(idsOf(await driver.list('left'))).toEqual(idsOf([second, third, first]));
 
     await Promise.all([driver.join(first), driver.join(second), driver.accept(third)].map(ok));
-    for (const ride of [first, second, third]) await ok(creator.cancel(ride));
-    expect(idsOf(await driver.list('history'))).toEqual(idsOf([first, third, second]));
+    for (const ride of [first, third, second]) {
+      world.clock.advance(1);
+      await ok(creator.cancel(ride));
+    }
+    expect(idsOf(await driver.list('history'))).toEqual(idsOf([second, third, first]));
   });
 
   test('a bad segment, cursor or half a location is named', async () => {

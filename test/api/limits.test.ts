@@ -49,7 +49,7 @@ onBothStores('limits', (world) => {
       headers: { 'retry-after': `${23 * 3600}` },
     });
     world.clock.advance(23 * HOUR - 1);
-    await server.runTimedJob();
+    await server.runJobs();
     expect(await outcomeOf(driver.join(ridden))).toBe(LIMITED);
     world.clock.advance(1);
     expect(await outcomeOf(driver.join(ridden))).toBe('200');
@@ -63,7 +63,16 @@ onBothStores('limits', (world) => {
       200: 5,
       [LIMITED]: 2,
     });
-    expect(await outcomeOf(send(server.url, 'GET /me', { token: 'made-up' }))).toBe(LIMITED);
+    for (const route of [
+      'GET /me',
+      'POST /auth/code/request',
+      'POST /auth/code/verify',
+      'POST /auth/passkey/assert/verify',
+    ])
+      expect(
+        await tally(times(7, () => send(server.url, route, { token: 'made-up' }))),
+        route,
+      ).toMatchObject({ [LIMITED]: 2 });
     expect(await tally(times(7, () => busy.call('GET /me')))).toEqual({ 200: 5, [LIMITED]: 2 });
 
     const { outcome, headers } = await busy.search();
@@ -77,11 +86,35 @@ onBothStores('limits', (world) => {
     expect(replies.slice(4)).toMatchObject([{ watching: [] }, { code: 'rate_limited' }]);
   });
 
+  const handshakes = async (count, person) =>
+    tally(
+      times(count, () =>
+        listen(person).then(
+          () => ({ outcome: 'admitted' }),
+          ({ message }) => ({ outcome: message }),
+        ),
+      ),
+    );
+
+  test('socket handshakes count for the address', async () => {
+    const server = await world.anotherServer({ config: { requestsPerMinute: 5 } });
+    expect(await handshakes(40, await server.woman())).toEqual({ admitted: 5, rate_limited: 35 });
+  });
+
+  test('one person holds at most 10 sockets, and a closed one makes room', async () => {
+    const person = await world.woman();
+    const first = await listen(person);
+    expect(await handshakes(12, person)).toEqual({ admitted: 9, rate_limited: 3 });
+    first.socket.close();
+    await expect.poll(() => handshakes(1, person)).toEqual({ admitted: 1 });
+  });
+
   test.each([
     [0, { 200: 2, [LIMITED]: 4 }],
     [1, { 200: 4, [LIMITED]: 2 }],
+    [undefined, { 200: 4, [LIMITED]: 2 }],
   ])(
-    'with %i proxies in front, X-Forwarded-For is believed that far',
+    'with %s proxies in front, X-Forwarded-For is believed that far',
     async (trustedProxies, outcomes) => {
       const { url } = await world.anotherServer({
         config: { requestsPerMinute: 2, trustedProxies },

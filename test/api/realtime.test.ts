@@ -124,7 +124,7 @@ onBothStores('sockets', (world) => {
     const socket = await listen(await world.woman());
     await socket.watch([]);
     world.clock.advance(90 * DAY + 1);
-    await world.runTimedJob();
+    await world.runJobs();
     await expect.poll(() => socket.disconnections).toEqual(CLOSED_BY_SERVER);
   });
 });

@@ -1,4 +1,14 @@
-import { isMatch, isOnDriverBoard, rankMatches } from '@seatfolk/core';
+import {
+  earliestFirst,
+  fitOf,
+  isOnDriverBoard,
+  positionOf,
+  rankMatches,
+  rankNearRides,
+  segmentOf,
+  SEGMENTS,
+  viewOf,
+} from '@seatfolk/core';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { HOUR, MINUTE } from '../fakes/clock';
@@ -6,7 +16,7 @@ import { moved } from '../support/geo';
 import { ok } from '../support/http';
 import { idsOf } from '../support/lists';
 import { driving } from '../support/people';
-import { setUpWorld } from '../support/world';
+import { onBothStores, setUpWorld } from '../support/world';
 
 const world = setUpWorld('postgres');
 
@@ -43,12 +53,15 @@ const timeOffset = fc.oneof(
 );
 
 /** Rides with all kinds of past, and two people to look for them, one of whom has been on some. */
-async function scatter(ends, seed) {
+async function scatter(world, ends, seed) {
   const [creator, insider, outsider] = [
     await world.woman(),
     await world.person(driving(7)),
     await world.driver(5),
   ];
+  const [blocked, blocker] = [await world.person(driving(7)), await world.woman()];
+  for (const viewer of [insider, outsider])
+    await Promise.all([ok(viewer.block(blocked)), ok(blocker.block(viewer))]);
   const pasts = {
     none: async () => {},
     joined: (ride) => insider.join(ride),
@@ -56,11 +69,15 @@ async function scatter(ends, seed) {
     removed: (ride) => insider.join(ride).then(() => creator.remove(ride, insider)),
     driving: (ride) => insider.accept(ride),
     driven: async (ride) => (await world.driver()).accept(ride),
-    cancelled: (ride) => creator.cancel(ride),
+    cancelled: (ride) => insider.join(ride).then(() => creator.cancel(ride)),
+    blocked: (ride) => blocked.join(ride),
+    blockedDrives: (ride) => blocked.accept(ride),
+    blockedLeft: (ride) => blocked.join(ride).then(() => blocked.leave(ride)),
+    leftToBlocker: (ride) => pasts.left(ride).then(() => blocker.join(ride)),
   };
   const anyRide = fc.record({
-    ...ends,
     departAt: timeOffset.map((offset) => world.clock.in(HOUR + offset)),
+    ...ends,
     carSize: fc.constantFrom(5, 7),
     partySize: fc.constantFrom(1, 1, 2, 4),
     needsDriver: fc.constantFrom(true, true, true, false),
@@ -73,7 +90,14 @@ async function scatter(ends, seed) {
     await pasts[past](ride);
     records.push(await world.store.rides.byId(ride.id));
   }
-  return { records, viewers: [insider, outsider] };
+  const seenBy = (viewer) =>
+    records
+      .flatMap(
+        (ride) =>
+          viewOf(ride, { ...viewer, blockedIds: [blocked.id, blocker.id] }, world.now()) ?? [],
+      )
+      .sort((a, b) => earliestFirst(positionOf(a), positionOf(b)));
+  return { seenBy, viewers: [insider, outsider] };
 }
 
 test.each(SITES)('the search equals a plain scan at $name', async ({ site, seed }) => {
@@ -83,7 +107,8 @@ test.each(SITES)('the search equals a plain scan at $name', async ({ site, seed 
     [elsewhere, site],
     [site, elsewhere],
   ]) {
-    const { records, viewers } = await scatter(
+    const { seenBy, viewers } = await scatter(
+      world,
       { pickup: around(from, 5000), destination: around(to, 1500) },
       seed,
     );
@@ -97,14 +122,16 @@ test.each(SITES)('the search equals a plain scan at $name', async ({ site, seed 
     const agrees = fc.asyncProperty(anyQuery, fc.nat(1), async (query, viewer) => {
       const searcher = viewers[viewer];
       const scan = rankMatches(
-        records.filter((ride) => isMatch(ride, query, searcher, world.now())),
+        seenBy(searcher).filter(
+          (ride) => fitOf(ride, query, searcher.profile, world.now()) === 'match',
+        ),
         query,
       );
       const reply = await ok(searcher.search(query));
       for (const list of ['rides', 'withDriver']) {
         expect(reply[list]).toMatchObject(
-          scan[list].map(({ ride, destinationMeters, pickupMeters, minutesApart }) => ({
-            id: ride.id,
+          scan[list].map(({ id, destinationMeters, pickupMeters, minutesApart }) => ({
+            id,
             destinationMeters: expect.closeTo(destinationMeters),
             pickupMeters: expect.closeTo(pickupMeters),
             minutesApart,
@@ -120,8 +147,7 @@ test.each(SITES)('the search equals a plain scan at $name', async ({ site, seed 
 
 test.each(SITES)('the Driver Board equals a plain scan at $name', async ({ site, seed }) => {
   const ends = { pickup: around(site, 50_000), destination: fc.constant(moved(site, 90_000)) };
-  const { records, viewers } = await scatter(ends, seed);
-  records.sort((a, b) => (a.departAt + a.id < b.departAt + b.id ? -1 : 1));
+  const { seenBy, viewers } = await scatter(world, ends, seed);
   // The earliest rides are now just on and just off the board.
   world.clock.advance(HOUR);
 
@@ -130,8 +156,8 @@ test.each(SITES)('the Driver Board equals a plain scan at $name', async ({ site,
     fc.option(atOrAround(site, 50_000)),
     fc.nat(1),
     async (near, viewer) => {
-      const scan = records.filter((ride) =>
-        isOnDriverBoard(ride, viewers[viewer], near, world.now()),
+      const scan = seenBy(viewers[viewer]).filter((ride) =>
+        isOnDriverBoard(ride, viewers[viewer].profile, near, world.now()),
       );
       expect(idsOf((await ok(viewers[viewer].board(near))).rides)).toEqual(idsOf(scan));
       listed += scan.length;
@@ -151,4 +177,72 @@ test('a ride stored a hair from zero is found from zero', async () => {
     idsOf((await ok(driver.search({ pickup: at(0, 1), destination: at(0, 0) }))).rides),
   ).toEqual([ride.id]);
   expect(idsOf((await ok(driver.board(at(0, 1)))).rides)).toEqual([ride.id]);
+});
+
+onBothStores('plain scans', (world) => {
+  // Trips whose quarter is under 1.5 km, between the limits, and over 5 km.
+  const TRIPS = [
+    [4000, 1500],
+    [12_000, 3000],
+    [40_000, 5000],
+  ];
+
+  test.each(SITES.filter(({ seed }) => seed % 2 === 0))(
+    'near rides at $name',
+    async ({ site, seed }) => {
+      const [length, radius] = TRIPS[seed % TRIPS.length];
+      const from = moved(site, length, 100);
+      const aroundNoon = (offsets) => offsets.map((offset) => world.clock.in(5 * HOUR + offset));
+      const { seenBy, viewers } = await scatter(
+        world,
+        {
+          pickup: around(from, Math.min(5000, length / 4)),
+          destination: around(site, radius),
+          departAt: aroundNoon(
+            fc.oneof(
+              timeOffset,
+              timeOffset.map((offset) => 6 * offset),
+            ),
+          ),
+        },
+        seed,
+      );
+      const anyQuery = fc.record({
+        pickup: atOrAround(from, 1000),
+        destination: atOrAround(site, 1000),
+        time: aroundNoon(fc.oneof(fc.constant(0), timeOffset)),
+        seats: fc.constantFrom(1, 1, 3),
+      });
+      let listed = 0;
+      const agrees = fc.asyncProperty(
+        anyQuery,
+        fc.constantFrom(...viewers),
+        async (query, viewer) => {
+          const near = seenBy(viewer).filter(
+            (ride) => fitOf(ride, query, viewer.profile, world.now()) === 'near',
+          );
+          expect(idsOf((await ok(viewer.nearby(query))).rides)).toEqual(
+            idsOf(rankNearRides(near, query)),
+          );
+          listed += near.length;
+        },
+      );
+      await fc.assert(agrees, { seed, numRuns: 30, unbiased: true });
+      expect(listed).toBeGreaterThan(30);
+    },
+  );
+
+  test.each([1, 2, 3])('My Rides and History, with seed %i', async (seed) => {
+    const { site } = SITES[0];
+    const ends = { pickup: around(site, 5000), destination: fc.constant(moved(site, 20_000)) };
+    const {
+      seenBy,
+      viewers: [insider],
+    } = await scatter(world, ends, seed);
+    for (const segment of SEGMENTS) {
+      const scan = seenBy(insider).filter((ride) => segmentOf(ride) === segment);
+      expect(await insider.list(segment)).toEqual(segment === 'history' ? scan.reverse() : scan);
+    }
+    expect(seenBy(insider).filter(segmentOf).length).toBeGreaterThan(3);
+  });
 });

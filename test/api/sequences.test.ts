@@ -139,7 +139,7 @@ async function take(step, run) {
     }
     case 'wait':
       world.clock.advance(step.minutes * MINUTE);
-      await world.runTimedJob();
+      await world.runJobs();
       for (const each of run.rides) each.lapse();
       return { action, touched: run.rides };
     case 'changeProfile': {
@@ -157,7 +157,7 @@ async function take(step, run) {
     }
     case 'deleteAccount': {
       const reply = await who.api.deleteAccount();
-      await world.runTimedJob();
+      await world.runJobs();
       for (const each of run.rides) each.forget(who);
       run.people[run.people.indexOf(who)] = await enrol(who);
       return { action, reply, expected: '204', touched: run.rides };

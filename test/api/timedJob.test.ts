@@ -15,15 +15,16 @@ onBothStores('the timed job', (world) => {
   ] as const)('turns %s into %s %i hours after departure', async (status, ending, hours) => {
     const { ride, creator, member, driver } = await stage(world, status);
     world.clock.set(ride.departAt, hours * HOUR - 1);
-    await world.runTimedJob();
+    await world.runJobs();
     expect(await creator.view(ride)).toEqual(ride);
 
     world.clock.advance(1);
-    await world.runTimedJob();
+    await world.runJobs();
     expect(await creator.view(ride)).toEqual({
       ...ride,
       status: ending,
       updatedAt: world.clock.in(0),
+      endedAt: world.clock.in(0),
     });
     expect(await member.segmentsWith(ride)).toEqual(['history']);
     expect(await outcomeOf(driver.accept(await creator.newRide()))).toBe('200');
@@ -32,7 +33,7 @@ onBothStores('the timed job', (world) => {
   test.each(['completed', 'cancelled'] as const)('leaves a %s ride alone', async (status) => {
     const { ride, creator } = await stage(world, status);
     world.clock.advance(20 * DAY);
-    await world.runTimedJob();
+    await world.runJobs();
     expect(await creator.view(ride)).toMatchObject({ status, updatedAt: ride.updatedAt });
   });
 
@@ -40,10 +41,10 @@ onBothStores('the timed job', (world) => {
     const { ride, stranger, ...people } = await stage(world, 'completed');
     for (const person of Object.values(people)) await ok(person.deleteAccount());
     world.clock.advance(DAY);
-    await world.runTimedJob();
+    await world.runJobs();
     expect(await outcomeOf(stranger.read(ride))).toBe('200');
     world.clock.advance(1);
-    await world.runTimedJob();
+    await world.runJobs();
     expect(await outcomeOf(stranger.read(ride))).toBe('404 not_available');
   });
 
@@ -53,7 +54,7 @@ onBothStores('the timed job', (world) => {
       const { ride, [kind]: last, ...others } = await stage(world, 'completed');
       for (const person of Object.values(others)) await ok(person.deleteAccount());
       world.clock.advance(20 * DAY);
-      await world.runTimedJob();
+      await world.runJobs();
       expect(await last.segmentsWith(ride)).toEqual(['history']);
     },
   );
@@ -62,7 +63,7 @@ onBothStores('the timed job', (world) => {
     vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
     onTestFinished(() => void vi.useRealTimers());
     const server = await world.anotherServer();
-    await server.runTimedJob();
+    await server.runJobs();
     const creator = await server.woman();
     await inTurn(2, async () => {
       const ride = await creator.newRide();
@@ -82,10 +83,10 @@ describe('the timed job on a shared database', () => {
     world.clock.advance(9 * DAY);
     const servers = await Promise.all(times(3, () => world.anotherServer()));
 
-    const notices = () => [world, ...servers].flatMap(({ push }) => push.sent);
-    await expect.poll(() => notices().length).toBeGreaterThanOrEqual(25);
-    await Promise.all(servers.map((server) => server.stop()));
-    expect(notices()).toHaveLength(25);
+    await Promise.all(servers.map((server) => server.runJobs()));
+    expect((await creator.notices()).map(({ kind }) => kind)).toEqual(
+      times(25, () => 'ride_closed'),
+    );
     expect((await creator.list('history')).map(({ status }) => status)).toEqual(
       times(25, () => 'cancelled'),
     );
@@ -98,10 +99,10 @@ describe('the timed job on a shared database', () => {
     );
     const lock = await holdRideLock(world.databaseUrl, stuck);
     world.clock.advance(DAY);
-    await world.runTimedJob();
+    await world.runJobs();
     expect((await creator.view(free)).status).toBe('cancelled');
     await lock.release();
-    await world.runTimedJob();
+    await world.runJobs();
     expect((await creator.view(stuck)).status).toBe('cancelled');
   });
 });

@@ -78,6 +78,7 @@ async function expectHidden(person, { ride, member }) {
     party: [1],
     edit: [{ note: '' }],
     remove: [member],
+    confirm: [member],
     leave: [],
     cancel: [],
     accept: [],
@@ -151,13 +152,46 @@ onBothStores('who sees what', (world) => {
     await expectHidden(member, scene);
   });
 
+  test.each(['creator', 'member', 'driver'])(
+    'a block with its %s, either way, hides a ride until it is lifted',
+    async (kind) => {
+      const scene = await stage(world, 'driver_assigned');
+      const [blocker, blocked] = [await world.woman(), await world.woman()];
+      const socket = await listen(blocked);
+      await socket.watch([scene.ride.id]);
+      await Promise.all([ok(blocker.block(scene[kind])), ok(scene[kind].block(blocked))]);
+      for (const person of [blocker, blocked]) await expectHidden(person, scene);
+
+      await ok(scene.creator.edit(scene.ride, { note: `${scene.ride.note}!` }));
+      await socket.hears(scene.ride, []);
+      expect(await blocked.notices()).toEqual([]);
+      await ok(blocker.unblock(scene[kind]));
+      await expectEverywhere(blocker, scene, 'names', ['search']);
+    },
+  );
+
+  test('a shared ride outlasts a block, and whoever then leaves sees only its route and cannot return', async () => {
+    const scene = await stage(world, 'open');
+    const { ride, creator, member, leaver } = scene;
+    await Promise.all([ok(creator.block(member)), ok(leaver.block(member))]);
+    await expectEverywhere(member, scene, 'phones', ['joined']);
+    await expectEverywhere(leaver, scene, 'route', ['left']);
+    expect(await leaver.view(ride)).toMatchObject({ viewer: 'left', viewerBarred: true });
+    expect(await outcomeOf(leaver.join(ride))).toBe('403 not_allowed');
+
+    await ok(creator.remove(ride, member));
+    expect((await member.notices())[0].kind).toBe('you_were_removed');
+  });
+
   test('the reply to an action shows what the person may see after it', async () => {
-    const scene = await stage(world, 'open', { girlsOnly: true });
+    const scene = await stage(world, 'open');
     const { ride, stranger, driver } = scene;
     expect((await stranger.join(ride)).text).toContain(scene.creator.profile.phone);
     expectSight(await ok(stranger.leave(ride)), scene, 'names');
     expectSight(await ok(driver.accept(ride)), scene, 'phones');
+    await ok(driver.block(scene.member));
     expectSight(await ok(driver.withdraw(ride)), scene, 'route');
+    await expectHidden(driver, scene);
   });
 
   test.each(['completed', 'cancelled'] as const)(
@@ -192,6 +226,7 @@ onBothStores('who sees what', (world) => {
 
     await ok(creator.edit(ride, { girlsOnly: true }));
     await expectOnly([woman, otherDriver, assigned, formerWoman], ['ride.updated']);
+    expect(man.heard).toEqual([{ event: 'watch.shortened', payload: { watching: [] } }]);
     await ok(changer.saveProfile({ gender: 'other' }));
     await ok(driver.accept(ride));
     await expectOnly([woman, assigned], ['ride.updated', 'driver.assigned']);

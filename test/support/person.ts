@@ -1,4 +1,4 @@
-import type { Point, Profile, Ride, SignIn } from '@seatfolk/core';
+import type { Notice, Point, Profile, Ride, SignIn } from '@seatfolk/core';
 import { MINUTE } from '../fakes/clock';
 import { AIRPORT, CAMPUS } from './geo';
 import { ok, send } from './http';
@@ -17,6 +17,11 @@ const USUAL_NOTICE = 30 * MINUTE;
 function query(values: object): string {
   const given = Object.entries(values).filter(([, value]) => value !== undefined);
   return new URLSearchParams(given).toString();
+}
+
+function searchQuery({ pickup, destination, time, seats }: Required<Search>): string {
+  const from = { pickupLat: pickup.lat, pickupLon: pickup.lon };
+  return query({ ...from, destLat: destination.lat, destLon: destination.lon, time, seats });
 }
 
 /** A signed-in user of the API. */
@@ -66,10 +71,17 @@ export class Person {
   leave = ({ id }: Id) => this.call(`POST /rides/${id}/leave`);
   cancel = ({ id }: Id) => this.call(`POST /rides/${id}/cancel`);
   remove = ({ id }: Id, whom: Id) => this.call(`POST /rides/${id}/members/${whom.id}/remove`);
+  confirm = ({ id }: Id, whom: Id) => this.call(`POST /rides/${id}/members/${whom.id}/confirm`);
+  move = ({ id }: Id, own: Id, partySize = 1) =>
+    this.call(`POST /rides/${id}/join`, { partySize, replaces: own.id });
   accept = ({ id }: Id) => this.call(`POST /rides/${id}/driver/accept`);
   withdraw = ({ id }: Id) => this.call(`POST /rides/${id}/driver/withdraw`);
   pickup = ({ id }: Id) => this.call(`POST /rides/${id}/pickup`);
   complete = ({ id }: Id) => this.call(`POST /rides/${id}/complete`);
+
+  block = ({ id }: Id) => this.call(`PUT /me/blocks/${id}`);
+  unblock = ({ id }: Id) => this.call(`DELETE /me/blocks/${id}`);
+  notices = async (): Promise<Notice[]> => (await ok(this.call('GET /me/notices'))).notices;
 
   page = (segment: string, cursor?: string) =>
     this.call(`GET /me/rides?${query({ segment, cursor })}`);
@@ -78,16 +90,19 @@ export class Person {
   board = (near?: Point, cursor?: string) =>
     this.call(`GET /rides/driver-board?${query({ lat: near?.lat, lon: near?.lon, cursor })}`);
 
-  /** By default it looks for the default plan. */
-  search({
+  /** By default these look for the default plan. */
+  search = (search?: Search) => this.call(`GET /rides/search?${searchQuery(this.trip(search))}`);
+  nearby = (search?: Search) => this.call(`GET /rides/nearby?${searchQuery(this.trip(search))}`);
+  setAlert = (search?: Search) => this.call('POST /me/alerts', this.trip(search));
+  alerts = async () => (await ok(this.call('GET /me/alerts'))).alerts;
+
+  private trip({
     pickup = CAMPUS,
     destination = AIRPORT,
     time = this.plan().departAt,
     seats = 1,
   }: Search = {}) {
-    const from = { pickupLat: pickup.lat, pickupLon: pickup.lon };
-    const to = { destLat: destination.lat, destLon: destination.lon };
-    return this.call(`GET /rides/search?${query({ ...from, ...to, time, seats })}`);
+    return { pickup, destination, time, seats };
   }
 
   /** The segments of My Rides and History that list the ride. */

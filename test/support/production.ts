@@ -16,10 +16,14 @@ const BUILD = join(import.meta.dirname, '../../backend/dist');
 type Settings = Record<string, string | undefined>;
 
 /** Runs a file of the production build, with no settings but these and PostgreSQL's own. */
-export function launch(file: 'index.js' | 'migrate.js', settings: Settings) {
+export function launch(
+  file: 'index.js' | 'migrate.js' | 'ban.js',
+  settings: Settings,
+  ...args: string[]
+) {
   const inherited = Object.entries(process.env).filter(([name]) => /^(PG|HOME$)/.test(name));
   const env = { ...Object.fromEntries(inherited), ...settings };
-  const child = spawn(process.execPath, [join(BUILD, file)], { env });
+  const child = spawn(process.execPath, [join(BUILD, file), ...args], { env });
   let output = '';
   for (const stream of [child.stdout, child.stderr])
     stream.on('data', (chunk) => (output += chunk));

@@ -6,11 +6,11 @@ import {
   type NetConnectOpts,
   type Socket,
 } from 'node:net';
-import pg from 'pg';
 import { onTestFinished } from 'vitest';
+import { addressOf, relayLate, throughPort } from '../../dev/relay';
 
 /** A loopback TCP proxy that can stage an outage. It closes when the test ends. */
-async function startProxy(target: NetConnectOpts) {
+async function startProxy(target: NetConnectOpts, delayMs = 0) {
   const sockets = new Set<Socket>();
   let state: 'passing' | 'refusing' | 'silent' = 'passing';
 
@@ -23,6 +23,7 @@ async function startProxy(target: NetConnectOpts) {
     track(client);
     if (state === 'refusing') client.resetAndDestroy();
     else if (state === 'silent') client.resume();
+    else if (delayMs > 0) relayLate(client, track(connect(target).setNoDelay()), delayMs);
     else client.pipe(track(connect(target).setNoDelay())).pipe(client);
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
@@ -50,17 +51,9 @@ async function startProxy(target: NetConnectOpts) {
   return proxy;
 }
 
-export async function startDatabaseProxy(databaseUrl: string) {
-  const { host, port } = new pg.Client(databaseUrl);
-  const isSocketDirectory = host.startsWith('/');
-  const proxy = await startProxy(
-    isSocketDirectory ? { path: `${host}/.s.PGSQL.${port}` } : { host, port },
-  );
-  const url = new URL(databaseUrl);
-  url.host = `127.0.0.1:${proxy.port}`;
-  url.searchParams.delete('host');
-  url.searchParams.delete('port');
-  return { ...proxy, url: url.href };
+export async function startDatabaseProxy(databaseUrl: string, delayMs = 0) {
+  const proxy = await startProxy(addressOf(databaseUrl), delayMs);
+  return { ...proxy, url: throughPort(databaseUrl, proxy.port) };
 }
 
 export async function startMailProxy(smtpUrl: string) {

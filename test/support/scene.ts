@@ -21,8 +21,13 @@ export async function stage(people: People, status: RideStatus, plan: object = {
   await ok(leaver.leave(created));
   await ok(creator.remove(created, removed));
 
+  await ok(creator.confirm(created, member));
+
   if (status === 'full') await ok(creator.party(created, 3));
-  else if (status !== 'open') await ok(driver.accept(created));
+  else if (status !== 'open') {
+    await ok(driver.accept(created));
+    await ok(creator.confirm(created, driver));
+  }
   if (status === 'in_progress' || status === 'completed') await ok(driver.pickup(created));
   if (status === 'completed') await ok(driver.complete(created));
   if (status === 'cancelled') await ok(creator.cancel(created));

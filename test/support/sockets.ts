@@ -28,16 +28,21 @@ export async function listen(person: Person, options?: object) {
   socket.on('disconnect', (reason) => disconnections.push(reason));
   await admitted;
 
+  const isEventOf = (ride: { id: string }, { event, payload }: (typeof heard)[number]) =>
+    event !== 'notification' && payload.rideId === ride.id;
   const eventsOf = (ride: { id: string }) =>
-    heard.filter(({ payload }) => payload.rideId === ride.id).map(({ event }) => event);
+    heard.filter((entry) => isEventOf(ride, entry)).map(({ event }) => event);
 
   return {
     socket,
     heard,
     disconnections,
     eventsOf,
+    /** Those about the person's own rides. */
     notices: () =>
-      heard.filter(({ event }) => event === 'notification').map(({ payload }) => payload),
+      heard
+        .filter(({ event, payload }) => event === 'notification' && payload.kind !== 'ride_found')
+        .map(({ payload }) => payload),
     watch: (rideIds: unknown) => socket.emitWithAck('watch', rideIds),
 
     /** Checks that these events of the ride have come, and no others, then forgets them. */
@@ -48,7 +53,7 @@ export async function listen(person: Person, options?: object) {
       await person.call('GET /me');
       await socket.emitWithAck('watch', null);
       expect(eventsOf(ride).sort()).toEqual(events.toSorted());
-      heard.splice(0, Infinity, ...heard.filter(({ payload }) => payload.rideId !== ride.id));
+      heard.splice(0, Infinity, ...heard.filter((entry) => !isEventOf(ride, entry)));
     },
   };
 }

@@ -1,52 +1,70 @@
-import { endIfOverdue, MINUTE } from '@seatfolk/core';
+import { DAY, endIfOverdue, MINUTE, remind, TIMING } from '@seatfolk/core';
+import { announced } from '../services/announcer';
 import type { Context } from '../services/context';
+import type { Perishable } from '../store';
+import { repeat, together, type Job } from '../lib/repeat';
 
-export interface TimedJob {
-  run(): Promise<void>;
-  stop(): Promise<void>;
-}
+const RIDES_AT_ONCE = 50;
 
-// Each ride is decided again under its lock, so servers that run the job together end it once.
-async function endOverdueRide(context: Context, rideId: string): Promise<void> {
-  const change = await context.store.transaction(async (tx) => {
-    const before = await tx.lockRide(rideId);
-    if (!before) return null;
-    const after = endIfOverdue(before, context.clock());
-    if (after !== before) tx.saveRide(before, after);
-    return { before, after, actorId: null };
+/** How long each is kept past the time that it carries. */
+const KEPT: [Perishable, number][] = [
+  ['sessions', 0],
+  ['challenges', 0],
+  ['alerts', 0],
+  ['codes', DAY],
+  ['reveals', DAY],
+  ['reports', DAY],
+  ['notices', TIMING.noticeKept],
+  ['abandonedRides', TIMING.abandonedRideKept],
+];
+
+// Rides are decided under their locks, so servers that run the job together do each once.
+
+function endOverdueRides(context: Context): Promise<boolean> {
+  return announced(context, async (tx, announcer) => {
+    const now = context.clock();
+    const rides = await tx.rides.lockOverdue(now, RIDES_AT_ONCE);
+    const changes = rides.map((before) => ({
+      before,
+      after: endIfOverdue(before, now),
+      actorId: null,
+    }));
+    changes.forEach(announcer.save);
+    return changes.some(({ before, after }) => after !== before);
   });
-  if (change) context.announce(change);
 }
 
-/** Runs now and every minute after, one run at a time. */
-export function scheduleTimedJob(context: Context): TimedJob {
-  const { store, clock, logger, realtime } = context;
-  const report = (err: unknown): void => logger.warn({ err }, 'the timed job will try again');
-  let stopped = false;
-  let latestRun = Promise.resolve();
-
-  async function sweep(): Promise<void> {
-    realtime.closeExpiredSockets();
-    for (const rideId of await store.rides.overdueIds(clock())) {
-      if (stopped) return;
-      await endOverdueRide(context, rideId).catch(report);
+function sendReminders(context: Context): Promise<boolean> {
+  return announced(context, async (tx, announcer) => {
+    const now = context.clock();
+    const rides = await tx.rides.lockToRemind(now, RIDES_AT_ONCE);
+    for (const ride of rides) {
+      const { after, notices } = remind(ride, now);
+      tx.rides.save(ride, after);
+      announcer.tell(notices);
     }
-    await store.purge(clock());
-  }
+    return rides.length === RIDES_AT_ONCE;
+  });
+}
 
-  function run(): Promise<void> {
-    latestRun = latestRun.then(sweep).catch(report);
-    return latestRun;
+async function purge({ store, clock, logger }: Context): Promise<boolean> {
+  await store.ping();
+  let isMoreLeft = false;
+  for (const [what, keptMs] of KEPT) {
+    try {
+      if (await store.purge(what, clock() - keptMs)) isMoreLeft = true;
+    } catch (err) {
+      logger.warn({ err, what }, 'a purge failed, and will be tried again');
+    }
   }
+  return isMoreLeft;
+}
 
-  const timer = setInterval(() => void run(), MINUTE);
-  void run();
-  return {
-    run,
-    stop() {
-      stopped = true;
-      clearInterval(timer);
-      return latestRun;
-    },
-  };
+/** Its parts run side by side, so that a backlog in one delays no other. */
+export function startTimedJob(context: Context): Job {
+  return together(
+    [sendReminders, endOverdueRides, purge].map((step) =>
+      repeat(step.name, MINUTE, context.logger, () => step(context)),
+    ),
+  );
 }

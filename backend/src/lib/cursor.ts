@@ -1,17 +1,21 @@
-import { BAD_CURSOR, instant, invalidFields, readUuid, RefusalError } from '@seatfolk/core';
-import type { PageWindow } from '../store';
+import {
+  BAD_CURSOR,
+  instant,
+  invalidFields,
+  readUuid,
+  RefusalError,
+  type ListPosition,
+} from '@seatfolk/core';
 
-type Position = NonNullable<PageWindow['after']>;
-
-export function writeCursor({ departAt, id }: Position): string {
-  return Buffer.from(`${departAt} ${id}`).toString('base64url');
+export function writeCursor({ time, id }: ListPosition): string {
+  return Buffer.from(`${time} ${id}`).toString('base64url');
 }
 
-export function readCursor(cursor: string | undefined): Position | null {
+export function readCursor(cursor: string | undefined): ListPosition | null {
   if (!cursor) return null;
-  const [time, rideId] = Buffer.from(cursor, 'base64url').toString().split(' ');
-  const departAt = instant.cast(time, { assert: false });
+  const [typedTime, rideId] = Buffer.from(cursor, 'base64url').toString().split(' ');
+  const time = instant.cast(typedTime, { assert: false });
   const id = readUuid(rideId);
-  if (!departAt || !id) throw new RefusalError(invalidFields({ cursor: BAD_CURSOR }));
-  return { departAt, id };
+  if (!time || !id) throw new RefusalError(invalidFields({ cursor: BAD_CURSOR }));
+  return { time, id };
 }

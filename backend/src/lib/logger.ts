@@ -1,21 +1,19 @@
+import pg from 'pg';
 import { destination, pino, type DestinationStream, type Logger } from 'pino';
 
 export type { Logger };
 
-/** Messages from PostgreSQL and mail servers quote rows and addresses, so none is logged. */
 function describeError(error: unknown): object {
-  if (!(error instanceof Error)) return { type: typeof error };
+  if (!(error instanceof Error)) return { type: typeof error, message: String(error) };
   const { code, constraint } = error as { code?: unknown; constraint?: unknown };
-  const stack = error.stack ?? '';
+  const frames = (error.stack ?? '').replace(error.message, '').split('\n').slice(1);
   return {
     type: error.constructor.name,
+    // PostgreSQL's messages quote rows.
+    message: error instanceof pg.DatabaseError ? undefined : error.message,
     code,
     constraint,
-    frames: stack
-      .replace(error.message, '')
-      .split('\n')
-      .slice(1, 9)
-      .map((frame) => frame.trim()),
+    frames: frames.map((frame) => frame.trim()),
     cause: error.cause === undefined ? undefined : describeError(error.cause),
   };
 }

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { migrationSettings, serverSettings } from './settings';
+import { databaseSettings, serverSettings } from './settings';
 
 test('optional settings that are missing or empty take their defaults', () => {
   const required = {
@@ -13,7 +13,6 @@ test('optional settings that are missing or empty take their defaults', () => {
   expect(settings).toMatchObject({
     ...required,
     PORT: 4000,
-    TRUST_PROXY: 0,
     RATE_LIMIT_PER_MINUTE: 300,
     JOINS_PER_DAY: 30,
   });
@@ -27,5 +26,5 @@ test.each([
   ['postgres://app:unescaped#secret@localhost/rides', false],
   ['mysql://localhost/rides', false],
 ])('%s is a database address: %s', (DATABASE_URL, isValid) => {
-  expect(migrationSettings.isValidSync({ DATABASE_URL })).toBe(isValid);
+  expect(databaseSettings.isValidSync({ DATABASE_URL })).toBe(isValid);
 });

@@ -18,11 +18,7 @@ function url(...protocols: string[]): typeof required {
   );
 }
 
-function wholeNumber(
-  min: number,
-  fallback: number,
-  max = 1e9,
-): yup.NumberSchema<number, yup.AnyObject, number, 'd'> {
+function wholeNumber(min: number, max = 1e9): yup.NumberSchema {
   const message = `\${path} must be a whole number from ${min} to ${max}.`;
   return yup
     .number()
@@ -30,29 +26,30 @@ function wholeNumber(
     .typeError(message)
     .integer(message)
     .min(min, message)
-    .max(max, message)
-    .required()
-    .default(fallback);
+    .max(max, message);
 }
 
-const databaseSettings = { DATABASE_URL: url('postgres', 'postgresql') };
+const storePage = optional.url('${path} must be a web address.');
 
-export const migrationSettings = yup.object(databaseSettings);
+export const databaseSettings = yup.object({ DATABASE_URL: url('postgres', 'postgresql') });
 
-export const serverSettings = yup.object({
-  ...databaseSettings,
+export const serverSettings = databaseSettings.shape({
   SMTP_URL: url('smtp', 'smtps'),
   MAIL_FROM: required,
   AUTH_SECRET: required.min(32, '${path} must be at least 32 characters long.'),
   PUBLIC_URL: url('https', 'http'),
-  PORT: wholeNumber(0, 4000, 65535),
+  PORT: wholeNumber(0, 65535).default(4000),
   HOST: optional,
-  TRUST_PROXY: wholeNumber(0, 0),
-  RATE_LIMIT_PER_MINUTE: wholeNumber(1, 300),
-  JOINS_PER_DAY: wholeNumber(1, 30),
+  TRUST_PROXY: wholeNumber(0),
+  RATE_LIMIT_PER_MINUTE: wholeNumber(1).default(300),
+  JOINS_PER_DAY: wholeNumber(1).default(30),
   LOG_LEVEL: optional
     .oneOf(['silent', 'error', 'warn', 'info'], '${path} must be one of: ${values}.')
     .default('info'),
+  SUPPORT_EMAIL: optional.email('${path} must be an email address.'),
+  OPERATOR_NAME: optional,
+  APP_STORE_URL: storePage,
+  PLAY_STORE_URL: storePage,
   APPLE_APP_ID: optional.matches(
     /^[A-Z0-9]{10}\.[\w.-]+$/,
     '${path} must be a team id, a dot and a bundle id.',

@@ -1,5 +1,3 @@
-const GRACE_MS = 20_000;
-
 /** Runs `stop` once on SIGINT or SIGTERM, and then ends the process. */
 export function onShutdown(stop: () => Promise<void>): void {
   let stopping = false;
@@ -8,7 +6,6 @@ export function onShutdown(stop: () => Promise<void>): void {
     process.on(signal, () => {
       if (stopping) return;
       stopping = true;
-      setTimeout(() => process.exit(1), GRACE_MS);
       void stop().then(() => process.exit(0));
     });
   }

@@ -31,8 +31,9 @@ export function answerError(logger: Logger): ErrorRequestHandler {
     const body = refusalFor(error);
     if (body.code === 'internal') logger.error({ err: error }, 'request failed');
     if (body.code === 'unavailable') logger.warn({ err: error }, 'a service is away');
-    if (error instanceof RefusalError && error.retryAfterMs !== undefined) {
-      response.setHeader('Retry-After', Math.max(1, Math.ceil(error.retryAfterMs / 1000)));
+    if (body.code === 'unavailable' || body.code === 'rate_limited') {
+      const { retryAfterMs = 0 } = error as RefusalError;
+      response.setHeader('Retry-After', Math.max(1, Math.ceil(retryAfterMs / 1000)));
     }
     response.status(REFUSAL_STATUS[body.code]).json(body);
   };

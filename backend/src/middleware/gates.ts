@@ -1,67 +1,56 @@
-import {
-  LIMITS,
-  MINUTE,
-  RefusalError,
-  TOO_MANY_REQUESTS,
-  UNAUTHENTICATED,
-  type Actor,
-} from '@seatfolk/core';
+import { LIMITS, RefusalError, UNAUTHENTICATED, type Actor } from '@seatfolk/core';
 import { json, type RequestHandler, type Response } from 'express';
-import { ipKeyGenerator, rateLimit, type AugmentedRequest } from 'express-rate-limit';
+import { networkOf } from '../lib/network';
+import { createRateLimiter } from '../lib/rateLimiter';
 import type { Parts } from '../parts';
-import { asActor, findSession } from '../services/sessions';
+import { asActor } from '../services/actors';
+import { findSession } from '../services/tokens';
 import type { StoredSession } from '../store';
 
-/** The checks in front of a route, by who may call it. */
-export type Gates = Record<'anyone' | 'signedIn' | 'withProfile', RequestHandler[]>;
+/** A campus shares one address, so each of these has an allowance of its own there. */
+type SignInStep = 'code request' | 'code check' | 'passkey options' | 'passkey check';
 
-function sessionIfAny(response: Response): StoredSession | undefined {
-  return (response.locals.session as StoredSession | null | undefined) ?? undefined;
+/** The checks in front of a route, by who may call it. */
+export interface Gates {
+  anyone(step: SignInStep): RequestHandler;
+  signedIn: RequestHandler[];
+  withProfile: RequestHandler[];
 }
 
+export const readJson: RequestHandler = json({ limit: LIMITS.bodyBytes, type: () => true });
+
 export function sessionOf(response: Response): StoredSession {
-  const session = sessionIfAny(response);
+  const session = response.locals.session as StoredSession | null;
   if (!session) throw new RefusalError(UNAUTHENTICATED);
   return session;
 }
 
 export function actorOf(response: Response): Actor {
-  return asActor(sessionOf(response).user);
-}
-
-function demand(check: (response: Response) => unknown): RequestHandler {
-  return (_request, response, next) => {
-    check(response);
-    next();
-  };
+  const { user, blockedIds } = sessionOf(response);
+  return asActor(user, blockedIds);
 }
 
 export function createGates(parts: Parts): Gates {
-  const identify: RequestHandler = async (request, response, next) => {
-    const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
-    response.locals.session = await findSession(parts, token);
-    next();
-  };
+  const { requestsPerMinute, trustedProxies } = parts.config;
+  const count = createRateLimiter(requestsPerMinute);
 
-  const limit = rateLimit({
-    windowMs: MINUTE,
-    limit: parts.config.requestsPerMinute,
-    legacyHeaders: false,
-    // A campus shares one address, so the address counts only while nobody is signed in.
-    keyGenerator: (request, response) =>
-      sessionIfAny(response)?.user.id ?? ipKeyGenerator(request.ip ?? ''),
-    handler(request, _response, next) {
-      const resetTime = (request as AugmentedRequest).rateLimit?.resetTime;
-      const retryAfterMs = resetTime ? resetTime.getTime() - Date.now() : MINUTE;
-      next(new RefusalError(TOO_MANY_REQUESTS, { retryAfterMs }));
-    },
-  });
-
-  const readBody = json({ limit: LIMITS.bodyBytes, type: () => true });
+  function demand(check: (response: Response) => unknown): RequestHandler {
+    return async (request, response, next) => {
+      const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+      const session = await findSession(parts, token);
+      await count(session?.user.id ?? networkOf(request, trustedProxies));
+      response.locals.session = session;
+      check(response);
+      next();
+    };
+  }
 
   return {
-    anyone: [limit, readBody],
-    signedIn: [identify, limit, demand(sessionOf), readBody],
-    withProfile: [identify, limit, demand(actorOf), readBody],
+    anyone: (step) => async (request, _response, next) => {
+      await count(`${step} ${networkOf(request, trustedProxies)}`);
+      next();
+    },
+    signedIn: [demand(sessionOf), readJson],
+    withProfile: [demand(actorOf), readJson],
   };
 }

@@ -1,67 +1,61 @@
-import { sightOf } from '@seatfolk/core';
-import type { Store } from '../store';
+import { viewOf } from '@seatfolk/core';
+import type { Parts } from '../parts';
+import { findActor } from '../services/actors';
+import type { Message, RideMessage } from './messages';
 import {
+  makeReconnect,
   rideRoom,
+  socketsIn,
   userRoom,
-  type Message,
-  type RideMessage,
   type SocketServer,
   type UserSocket,
-} from './messages';
+} from './sockets';
+import { setWatching } from './watching';
 
-function socketsIn(io: SocketServer, rooms: string[]): UserSocket[] {
-  const { adapter, sockets } = io.sockets;
-  const ids = new Set(rooms.flatMap((room) => [...(adapter.rooms.get(room) ?? [])]));
-  return [...ids].flatMap((id) => sockets.get(id) ?? []);
+function emitEvents(socket: UserSocket, { rideId, events }: RideMessage): void {
+  for (const event of events) socket.emit(event, { rideId });
 }
 
-/** Closes the transport alone, so that the client reconnects and refetches what it missed. */
-export function makeReconnect(socket: UserSocket): void {
-  socket.conn.close(true);
+// Asked at each event, because the ride, a profile or a block may have changed since the `watch`.
+async function tellOnlookers(
+  { store, clock }: Parts,
+  onlookers: UserSocket[],
+  message: RideMessage,
+): Promise<void> {
+  const [ride, ...actors] = await Promise.all([
+    store.rides.byId(message.rideId),
+    ...onlookers.map(({ data }) => findActor(store, data.userId)),
+  ]);
+  onlookers.forEach((socket, position) => {
+    const actor = actors[position];
+    if (ride && actor && viewOf(ride, actor, clock())) return emitEvents(socket, message);
+    const others = socket.data.watching.filter((rideId) => rideId !== message.rideId);
+    socket.emit('watch.shortened', setWatching(socket, others));
+  });
 }
 
-// Asked at each event, because the ride or the profile may have changed since the `watch`.
-async function mayHear(
-  store: Store,
-  userId: string,
-  ride: NonNullable<RideMessage['restricted']>,
-): Promise<boolean> {
-  const profile = (await store.users.byId(userId))?.profile;
-  return (
-    !!profile && sightOf(ride, ride.driverId === userId ? 'driver' : 'none', profile) !== 'nothing'
+function deliverRideEvents(io: SocketServer, parts: Parts, message: RideMessage): void {
+  const { rideId, userIds } = message;
+  for (const socket of userIds.flatMap((userId) => socketsIn(io, userRoom(userId))))
+    emitEvents(socket, message);
+  const onlookers = socketsIn(io, rideRoom(rideId)).filter(
+    ({ data }) => !userIds.includes(data.userId),
   );
-}
-
-function deliverRideEvents(
-  io: SocketServer,
-  store: Store,
-  { rideId, events, userIds, restricted }: RideMessage,
-): void {
-  const emit = (socket: UserSocket): void => {
-    for (const event of events) socket.emit(event, { rideId });
-  };
-  for (const socket of socketsIn(io, [rideRoom(rideId), ...userIds.map(userRoom)])) {
-    if (!restricted) emit(socket);
-    else
-      mayHear(store, socket.data.userId, restricted).then(
-        (may) => may && emit(socket),
-        () => makeReconnect(socket),
-      );
-  }
+  if (onlookers.length > 0)
+    tellOnlookers(parts, onlookers, message).catch(() => onlookers.forEach(makeReconnect));
 }
 
 /** Acts on a message for the sockets of this process. */
-export function deliver(io: SocketServer, store: Store, message: Message): void {
+export function deliver(io: SocketServer, parts: Parts, message: Message): void {
   switch (message.kind) {
     case 'ride':
-      return deliverRideEvents(io, store, message);
+      return deliverRideEvents(io, parts, message);
     case 'notice':
-      for (const socket of socketsIn(io, [userRoom(message.userId)])) {
-        socket.emit('notification', { title: message.title, body: message.body });
-      }
+      for (const socket of socketsIn(io, userRoom(message.userId)))
+        socket.emit('notification', message.notice);
       return;
     case 'signOut':
-      for (const socket of socketsIn(io, [userRoom(message.userId)])) {
+      for (const socket of socketsIn(io, userRoom(message.userId))) {
         if (!message.tokenHash || message.tokenHash === socket.data.tokenHash)
           socket.disconnect(true);
       }

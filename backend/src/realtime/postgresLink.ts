@@ -1,68 +1,88 @@
+import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { createAdapter } from '@socket.io/postgres-adapter';
-import type { Pool, PoolClient } from 'pg';
+import pg from 'pg';
+import { connectionTo } from '../database/pool';
+import { repeat, type Job } from '../lib/repeat';
 import type { Logger } from '../lib/logger';
-import { createPool } from '../repositories/pool';
-import type { ClusterLink } from './cluster';
+import type { ClusterLink, Message } from './messages';
 
-const PROBE_EVERY_MS = 2000;
+// A notification is not kept, so its commit need not wait for the disk.
+const LISTEN = 'SET synchronous_commit = off; LISTEN seatfolk';
+const NOTIFY = `SELECT count(pg_notify('seatfolk', payload)) FROM unnest($1::text[]) payload`;
 
-/**
- * A connection that only listens cannot tell a vanished database from a quiet one, so it is asked
- * for a sign of life. Ending it makes the adapter connect again.
- */
-async function endOnceSilent(client: PoolClient): Promise<void> {
-  try {
-    for (;;) {
-      await sleep(PROBE_EVERY_MS, null, { ref: false });
-      await client.query('SELECT');
+/** A connection that only listens cannot tell a vanished database from a quiet one. */
+const PROBE_EVERY_MS = 1000;
+const GATHER_MS = 5;
+/** With its label, a payload stays under the 8,000 bytes that PostgreSQL allows. */
+const PAYLOAD_BYTES = 7900;
+
+/** JSON arrays that hold the messages between them. */
+function packed(messages: Message[]): string[] {
+  const packs: string[][] = [];
+  let room = 0;
+  for (const text of messages.map((message) => JSON.stringify(message))) {
+    const bytes = Buffer.byteLength(text) + 1;
+    if (bytes > room) {
+      packs.push([]);
+      room = PAYLOAD_BYTES;
     }
-  } catch {
-    await client.end();
+    packs.at(-1)?.push(text);
+    room -= bytes;
   }
+  return packs.map((pack) => `[${pack.join()}]`);
 }
 
+/** One connection listens and sends. All that gathers during one round trip goes in the next. */
 export function createPostgresLink(databaseUrl: string, logger: Logger): ClusterLink {
-  // One sending connection keeps messages in order.
-  const sender = createPool(databaseUrl, logger, { max: 1 });
-  const listener = createPool(databaseUrl, logger, { max: 1 });
+  const sender = randomUUID();
+  let sentCount = 0;
+  let waiting: Message[] = [];
+  let client: pg.Client | undefined;
+  let job: Job | undefined;
+
+  async function listen(onMessage: (message: Message) => void): Promise<pg.Client> {
+    client = new pg.Client(connectionTo(databaseUrl));
+    client.on('error', () => void job?.run());
+    client.on('notification', ({ payload }) => {
+      if (!payload || payload.startsWith(sender)) return;
+      (JSON.parse(payload.slice(payload.indexOf('['))) as Message[]).forEach((message) =>
+        onMessage(message),
+      );
+    });
+    await client.connect();
+    await client.query(LISTEN);
+    onMessage({ kind: 'eventsLost' });
+    return client;
+  }
+
+  async function exchange(onMessage: (message: Message) => void): Promise<void> {
+    const outgoing = waiting.splice(0);
+    try {
+      // Numbered, because PostgreSQL delivers equal payloads of one transaction only once.
+      const payloads = packed(outgoing).map((pack) => `${sender} ${++sentCount} ${pack}`);
+      await (client ?? (await listen(onMessage))).query(NOTIFY, [payloads]);
+    } catch (error) {
+      void client?.end();
+      client = undefined;
+      if (outgoing.length + waiting.length > 0) waiting = [{ kind: 'eventsLost' }];
+      throw error;
+    }
+    if (outgoing.length > 0) await sleep(GATHER_MS);
+  }
 
   return {
-    connect: (io, hooks) =>
-      new Promise((firstAttemptMade) => {
-        async function connectListener(): Promise<PoolClient> {
-          const client = await listener.connect().catch((error: unknown) => {
-            firstAttemptMade();
-            throw error;
-          });
-          // The adapter never gives a dead client back, which would leave the pool with none.
-          client.once('end', () => {
-            client.release(true);
-            firstAttemptMade();
-          });
-          // The adapter's first query on this client is its LISTEN.
-          client.once('drain', () => {
-            hooks.onListening();
-            firstAttemptMade();
-          });
-          void endOnceSilent(client);
-          return client;
-        }
-
-        const pool = { connect: connectListener, query: sender.query.bind(sender) };
-        io.adapter(
-          createAdapter(pool as Pool, {
-            errorHandler(err) {
-              logger.warn({ err }, 'could not reach the other servers');
-              hooks.onSendFailed();
-            },
-          }),
-        );
-      }),
+    open(onMessage) {
+      job = repeat('link', PROBE_EVERY_MS, logger, () => exchange(onMessage));
+      return job.run();
+    },
+    send(message) {
+      waiting.push(message);
+      void job?.run();
+    },
     async close() {
-      // Ending a pool abandons the queries that wait in it, so this one waits behind them.
-      await sender.query('SELECT').catch(() => {});
-      await Promise.all([sender.end(), listener.end()]);
+      await job?.run();
+      await job?.stop();
+      await client?.end();
     },
   };
 }

@@ -1,20 +1,34 @@
-import { DAY, HOUR, isoAt, TIMING } from '@seatfolk/core';
-import { sql, type Run } from './database';
+import { isoAt } from '@seatfolk/core';
+import { sql, type Run, type Statement } from '../database/statement';
+import type { Perishable } from '../store';
 
-const PURGES = [
-  { age: 0, statement: sql('DELETE FROM sessions WHERE expires_at < $1') },
-  { age: 0, statement: sql('DELETE FROM passkey_challenges WHERE expires_at < $1') },
-  { age: HOUR, statement: sql('DELETE FROM sign_in_codes WHERE created_at < $1') },
-  { age: DAY, statement: sql('DELETE FROM contact_reveals WHERE revealed_at < $1') },
-  {
-    age: TIMING.abandonedRideKept,
-    statement: sql(`
-      DELETE FROM rides r
-      WHERE creator_id IS NULL AND driver_id IS NULL AND ended_at < $1
-        AND NOT EXISTS (SELECT FROM memberships WHERE ride_id = r.id)`),
-  },
-];
+const AT_ONCE = 5000;
 
-export async function purge(run: Run, now: number): Promise<void> {
-  for (const { age, statement } of PURGES) await run(statement, [isoAt(now - age)]);
+function batchOf(table: string, condition: string): Statement<{ count: number }> {
+  return sql(`
+    WITH gone AS (
+      DELETE FROM ${table} WHERE ctid = ANY (ARRAY(
+        SELECT ctid FROM ${table} WHERE ${condition} LIMIT ${AT_ONCE} FOR UPDATE SKIP LOCKED
+      )) RETURNING 1
+    )
+    SELECT count(*)::int FROM gone`);
+}
+
+const PURGES: Record<Perishable, Statement<{ count: number }>> = {
+  sessions: batchOf('sessions', 'expires_at < $before'),
+  challenges: batchOf('passkey_challenges', 'expires_at < $before'),
+  codes: batchOf('sign_in_codes', 'created_at < $before'),
+  reveals: batchOf('contact_reveals', 'revealed_at < $before'),
+  reports: batchOf('reports', 'created_at < $before'),
+  notices: batchOf('notices', 'created_at < $before'),
+  alerts: batchOf('alerts', 'depart_at < $before'),
+  abandonedRides: batchOf(
+    'rides',
+    `creator_id IS NULL AND driver_id IS NULL AND ended_at < $before
+      AND (SELECT count(*) FROM memberships WHERE ride_id = rides.id) = 0`,
+  ),
+};
+
+export async function purge(run: Run, what: Perishable, before: number): Promise<boolean> {
+  return (await run(PURGES[what], { before: isoAt(before) }))[0]?.count === AT_ONCE;
 }

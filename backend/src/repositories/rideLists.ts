@@ -1,70 +1,75 @@
-import { isoAt, mayRideGirlsOnly, TIMING, type Segment } from '@seatfolk/core';
+import { mayRideGirlsOnly, type Segment } from '@seatfolk/core';
+import { batched } from '../database/batching';
+import { sql, type Run, type Statement } from '../database/statement';
 import type { RideQueries } from '../store';
-import { batched } from './batching';
-import { sql, tupleSql, type Run, type Statement } from './database';
-import { RIDE_COLUMNS, toRide, type RideRow } from './rideRows';
+import { RIDE_COLUMNS, RIDES_BY_ID, toRide, type RideRow } from './rideRows';
 
 export const LOWEST_ID = '00000000-0000-0000-0000-000000000000';
 
-export const RIDES_BY_ID = tupleSql<RideRow>(
-  `SELECT ${RIDE_COLUMNS} FROM rides r WHERE r.id = ANY ($1)`,
-);
-
-const OVERDUE = sql<{ id: string }>(`
-  SELECT id FROM rides
-  WHERE ended_at IS NULL AND status NOT IN ('completed', 'cancelled')
-    AND depart_at <= $1 AND (status <> 'in_progress' OR depart_at <= $2)
-  ORDER BY depart_at`);
-
-const memberOf = (condition: string): string =>
-  `SELECT ride_id FROM memberships WHERE user_id = $1 AND ${condition}`;
-const DRIVER_OF = 'SELECT id FROM rides WHERE driver_id = $1';
-
-function segment(rideIds: string, which: 'upcoming' | 'ended'): Statement<RideRow> {
-  const [negation, beyond, direction] = which === 'ended' ? ['', '<', 'DESC'] : ['NOT', '>', 'ASC'];
-  return tupleSql(`
-    SELECT ${RIDE_COLUMNS} FROM rides r
-    WHERE r.id = ANY (ARRAY(${rideIds}))
-      AND ${negation} r.status::text IN ('completed', 'cancelled')
-      AND (r.depart_at, r.id) ${beyond} ($4, $5)
-      -- Hidden rides are left out here, not afterwards, so that pages stay full.
-      AND ($2 OR NOT r.girls_only OR r.driver_id = $1
-        OR r.needs_driver AND r.status IN ('open', 'full') AND r.car_size <= $3)
-    ORDER BY r.depart_at ${direction}, r.id ${direction} LIMIT $6`);
+/** Ids of the rides, not ended, on which `$userId` has a membership in one of these states. */
+export function liveMemberships(states: string): string {
+  return `SELECT ride_id FROM memberships WHERE user_id = $userId AND state IN (${states}) AND ride_ended_at IS NULL`;
 }
 
+export const HELD_RIDE = `SELECT id FROM rides WHERE driver_id = $userId AND status IN ('driver_assigned', 'in_progress')`;
+
+function upcoming(rideIds: string): Statement<RideRow> {
+  return sql(`
+    SELECT ${RIDE_COLUMNS} FROM rides r
+    WHERE r.id = ANY (ARRAY(${rideIds})) AND (r.depart_at, r.id) > ($time, $id)
+      -- Hidden rides are left out here, not afterwards, so that pages stay full.
+      AND ($isWoman OR NOT r.girls_only OR r.driver_id = $userId
+        OR r.needs_driver AND r.status IN ('open', 'full') AND r.car_size <= $vehicleSeats)
+    ORDER BY r.depart_at, r.id LIMIT $limit`);
+}
+
+// A page of the rides taken and a page of those driven, merged: the rest is never read.
+const HISTORY = sql<RideRow>(`
+  SELECT ${RIDE_COLUMNS} FROM rides r
+  WHERE r.id = ANY (ARRAY((
+    SELECT ride_id FROM memberships
+    WHERE user_id = $userId AND state = 'joined' AND (ride_ended_at, ride_id) < ($time, $id)
+      AND ($isWoman OR NOT (SELECT girls_only FROM rides WHERE id = ride_id))
+    ORDER BY ride_ended_at DESC, ride_id DESC LIMIT $limit
+  ) UNION ALL (
+    SELECT id FROM rides WHERE driver_id = $userId AND (ended_at, id) < ($time, $id)
+    ORDER BY ended_at DESC, id DESC LIMIT $limit
+  )))
+  ORDER BY r.ended_at DESC, r.id DESC LIMIT $limit`);
+
 const SEGMENTS: Record<Segment, Statement<RideRow>> = {
-  created: segment(memberOf('is_creator'), 'upcoming'),
-  joined: segment(
-    `${memberOf(`state = 'joined' AND NOT is_creator`)} UNION ALL ${DRIVER_OF}`,
-    'upcoming',
-  ),
-  left: segment(`${memberOf(`state <> 'joined'`)} EXCEPT ${DRIVER_OF}`, 'upcoming'),
-  history: segment(`${memberOf(`state = 'joined'`)} UNION ALL ${DRIVER_OF}`, 'ended'),
+  created: upcoming(`${liveMemberships(`'joined'`)} AND is_creator`),
+  joined: upcoming(`${liveMemberships(`'joined'`)} AND NOT is_creator UNION ALL ${HELD_RIDE}`),
+  left: upcoming(`${liveMemberships(`'left', 'removed'`)} EXCEPT ${HELD_RIDE}`),
+  history: HISTORY,
 };
 
-export function rideLists(run: Run): Pick<RideQueries, 'byId' | 'inSegment' | 'overdueIds'> {
+const COUNT_COMPLETED = sql<{ count: number }>(`
+  SELECT (count(*) FILTER (WHERE status = 'completed'))::int AS count FROM rides
+  WHERE id = ANY (ARRAY(
+    SELECT ride_id FROM memberships WHERE user_id = $userId AND state = 'joined'
+    UNION ALL SELECT id FROM rides WHERE driver_id = $userId
+  ))`);
+
+export function rideLists(run: Run): Pick<RideQueries, 'byId' | 'inSegment' | 'countCompleted'> {
   return {
     byId: batched(
-      async (ids) => (await run(RIDES_BY_ID, [ids])).map(toRide),
+      async (ids) => (await run(RIDES_BY_ID, { ids })).map(toRide),
       (ride) => ride.id,
     ),
 
-    async inSegment({ id, profile }, name, { after, limit }) {
-      const start = after ?? {
-        departAt: name === 'history' ? 'infinity' : '-infinity',
-        id: LOWEST_ID,
-      };
-      const viewer = [id, mayRideGirlsOnly(profile), profile.vehicle?.seats];
-      return (await run(SEGMENTS[name], [...viewer, start.departAt, start.id, limit])).map(toRide);
+    async inSegment({ id: userId, profile }, segment, { after, limit }) {
+      const rows = await run(SEGMENTS[segment], {
+        userId,
+        isWoman: mayRideGirlsOnly(profile),
+        vehicleSeats: profile.vehicle?.seats,
+        time: after?.time ?? (segment === 'history' ? 'infinity' : '-infinity'),
+        id: after?.id ?? LOWEST_ID,
+        limit,
+      });
+      return rows.map(toRide);
     },
 
-    async overdueIds(now) {
-      const rows = await run(OVERDUE, [
-        isoAt(now - TIMING.autoCancelAfter),
-        isoAt(now - TIMING.autoCompleteAfter),
-      ]);
-      return rows.map((row) => row.id);
-    },
+    countCompleted: async (userId) => (await run(COUNT_COMPLETED, { userId }))[0]?.count ?? 0,
   };
 }

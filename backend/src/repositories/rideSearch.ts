@@ -1,81 +1,121 @@
-import { boxAround, isoAt, MATCH, mayRideGirlsOnly, MINUTE, TIMING } from '@seatfolk/core';
+import {
+  boxAround,
+  isoAt,
+  MATCH,
+  mayRideGirlsOnly,
+  MINUTE,
+  NEAR,
+  nearRadiusOf,
+  TIMING,
+} from '@seatfolk/core';
+import { sql, type Run } from '../database/statement';
+import { cellsIn, DESTINATION_PRECISION, PICKUP_PRECISION } from '../lib/geohash';
 import type { RideQueries } from '../store';
-import { tupleSql, type Run } from './database';
-import { cellsIn, DESTINATION_PRECISION, PICKUP_PRECISION } from './geohash';
-import { circleValues, inBox, metersTo } from './geoSql';
+import { circleValues, inBox, metersBetween, timeBetween } from './geoSql';
 import { LOWEST_ID } from './rideLists';
 import { RIDE_COLUMNS, toRide, type RideRow } from './rideRows';
 
-/** The person in $1 has no seat on the ride and was not removed from it. */
-const IS_OUTSIDER = `coalesce((SELECT state = 'left' FROM memberships WHERE ride_id = r.id AND user_id = $1), true)`;
+/** The person is not on the ride, was not removed from it, and is kept from nobody on it. */
+const IS_WELCOME = `
+  coalesce(r.driver_id <> $userId AND r.driver_id <> ALL ($blockedIds), true) AND (
+    SELECT bool_or(user_id = $userId AND state <> 'left' OR user_id = ANY ($blockedIds) AND state = 'joined')
+    FROM memberships WHERE ride_id = r.id
+  ) IS NOT TRUE`;
 
-const SEARCH = tupleSql<RideRow>(`
-  SELECT ${RIDE_COLUMNS} FROM (
-    SELECT r.*, row_number() OVER (
-      PARTITION BY r.status
-      ORDER BY ${metersTo('destination', 8)}, greatest(r.depart_at - $4, $4 - r.depart_at), r.id
-    ) AS place
+const CANDIDATES = `
+  candidates AS MATERIALIZED (
+    SELECT r.id, r.status, r.driver_id,
+      ${metersBetween('$destination', 'r.destination')} AS meters,
+      ${timeBetween('r.depart_at', '$time')} AS apart
     FROM rides r
     WHERE r.status IN ('open', 'driver_assigned')
-      AND r.dest_geohash = ANY ($7) AND r.depart_at BETWEEN $5 AND $6
-      AND ${inBox('destination', 8)} AND ${inBox('pickup', 14)}
-      AND ${metersTo('destination', 8)} <= ${MATCH.destinationMeters}
-      AND ${metersTo('pickup', 14)} <= ${MATCH.pickupMeters}
-      AND r.car_size - r.needs_driver::int - r.seats_taken >= $3
-      AND ($2 OR NOT r.girls_only)
-      AND r.driver_id IS DISTINCT FROM $1 AND ${IS_OUTSIDER}
-  ) r
-  WHERE place <= ${MATCH.resultsPerList}`);
+      AND r.dest_geohash = ANY ($cells) AND r.depart_at BETWEEN $earliest AND $latest
+      AND ${inBox('r.destination', '$destination')} AND ${inBox('r.pickup', '$pickup')}
+      AND ${metersBetween('$pickup', 'r.pickup')} <= ${MATCH.pickupMeters}
+      AND r.car_size - r.needs_driver::int - r.seats_taken >= $seats
+      AND ($isWoman OR NOT r.girls_only)
+  )`;
 
-const DRIVER_COULD_ACCEPT = `
-  r.needs_driver AND r.status IN ('open', 'full') AND r.car_size <= $2
-  AND (r.depart_at, r.id) > ($3, $4) AND ${IS_OUTSIDER}`;
+// Ranked first, so that people are looked up only until the page is full. OFFSET keeps that order.
+function best(condition: string, order: string, limit: number): string {
+  return `(
+    SELECT id FROM (
+      SELECT * FROM candidates WHERE meters <= $radius AND ${condition} ORDER BY ${order} OFFSET 0
+    ) r
+    WHERE ${IS_WELCOME} ORDER BY ${order} LIMIT ${limit}
+  )`;
+}
 
-const BOARD_ANYWHERE = tupleSql<RideRow>(`
+const bestMatches = (status: string): string =>
+  best(`status = '${status}'`, 'meters, apart, id', MATCH.resultsPerList);
+const IS_NO_MATCH = `(meters > ${MATCH.destinationMeters} OR apart > interval '${MATCH.minutesApart} minutes')`;
+
+const ridesAmong = (ids: string): string =>
+  `WITH ${CANDIDATES} SELECT ${RIDE_COLUMNS} FROM rides r WHERE r.id = ANY (ARRAY(${ids}))`;
+
+const FITTING = {
+  match: sql<RideRow>(
+    ridesAmong(`${bestMatches('open')} UNION ALL ${bestMatches('driver_assigned')}`),
+  ),
+  near: sql<RideRow>(ridesAmong(best(IS_NO_MATCH, 'apart, id', NEAR.results))),
+};
+
+const DRIVER_COULD_ACCEPT = `r.car_size <= $vehicleSeats AND (r.depart_at, r.id) > ($time, $id) AND ${IS_WELCOME}`;
+
+const BOARD_ANYWHERE = sql<RideRow>(`
   SELECT ${RIDE_COLUMNS} FROM rides r
-  WHERE r.ended_at IS NULL AND ${DRIVER_COULD_ACCEPT} ORDER BY r.depart_at, r.id LIMIT $5`);
+  -- As text, the status leads to no index that is ordered by place.
+  WHERE r.ended_at IS NULL AND r.needs_driver AND r.status::text IN ('open', 'full') AND ${DRIVER_COULD_ACCEPT}
+  ORDER BY r.depart_at, r.id LIMIT $limit`);
 
 // A page from each cell, merged: the cost does not grow with the number of rides.
-const BOARD_NEARBY = tupleSql<RideRow>(`
-  SELECT ${RIDE_COLUMNS} FROM unnest($6::text[]) AS cell, LATERAL (
+const BOARD_NEARBY = sql<RideRow>(`
+  SELECT ${RIDE_COLUMNS} FROM unnest($cells::text[]) AS cell, LATERAL (
     SELECT * FROM rides r
-    WHERE r.pickup_geohash = cell AND ${DRIVER_COULD_ACCEPT}
-      AND ${inBox('pickup', 7)} AND ${metersTo('pickup', 7)} <= ${MATCH.driverBoardMeters}
-    ORDER BY r.depart_at, r.id LIMIT $5
+    WHERE r.pickup_geohash = cell AND r.needs_driver AND r.status IN ('open', 'full') AND ${DRIVER_COULD_ACCEPT}
+      AND ${inBox('r.pickup', '$near')} AND ${metersBetween('$near', 'r.pickup')} <= ${MATCH.driverBoardMeters}
+    ORDER BY r.depart_at, r.id LIMIT $limit
   ) r
-  ORDER BY r.depart_at, r.id LIMIT $5`);
+  ORDER BY r.depart_at, r.id LIMIT $limit`);
 
-export function rideSearch(run: Run): Pick<RideQueries, 'matching' | 'driverBoard'> {
+export function rideSearch(run: Run): Pick<RideQueries, 'fitting' | 'driverBoard'> {
   return {
-    async matching({ pickup, destination, time, seats }, searcher, now) {
-      const destinationBox = boxAround(destination, MATCH.destinationMeters);
-      const leeway = MATCH.minutesApart * MINUTE;
-      const rows = await run(SEARCH, [
-        searcher.id,
-        mayRideGirlsOnly(searcher.profile),
+    async fitting(fit, query, searcher, now) {
+      const { pickup, destination, time, seats } = query;
+      const radius = fit === 'match' ? MATCH.destinationMeters : nearRadiusOf(query);
+      const leeway = (fit === 'match' ? MATCH : NEAR).minutesApart * MINUTE;
+      const rows = await run(FITTING[fit], {
+        userId: searcher.id,
+        blockedIds: searcher.blockedIds,
+        isWoman: mayRideGirlsOnly(searcher.profile),
         seats,
         time,
-        isoAt(Math.max(Date.parse(time) - leeway, now + 1)),
-        isoAt(Date.parse(time) + leeway),
-        cellsIn(destinationBox, DESTINATION_PRECISION),
-        ...circleValues(destination, destinationBox),
-        ...circleValues(pickup, boxAround(pickup, MATCH.pickupMeters)),
-      ]);
+        earliest: isoAt(Math.max(Date.parse(time) - leeway, now + 1)),
+        latest: isoAt(Date.parse(time) + leeway),
+        radius,
+        cells: cellsIn(boxAround(destination, radius), DESTINATION_PRECISION),
+        ...circleValues('destination', destination, radius),
+        ...circleValues('pickup', pickup, MATCH.pickupMeters),
+      });
       return rows.map(toRide);
     },
 
     async driverBoard(driver, near, { after, limit }, now) {
-      const earliest = { departAt: isoAt(now - TIMING.onBoardAfterDeparture), id: LOWEST_ID };
-      const start = after && after.departAt >= earliest.departAt ? after : earliest;
-      const values = [driver.id, driver.profile.vehicle?.seats, start.departAt, start.id, limit];
+      const earliest = { time: isoAt(now - TIMING.onBoardAfterDeparture), id: LOWEST_ID };
+      const values = {
+        userId: driver.id,
+        blockedIds: driver.blockedIds,
+        vehicleSeats: driver.profile.vehicle?.seats,
+        limit,
+        ...(after && after.time >= earliest.time ? after : earliest),
+      };
       if (!near) return (await run(BOARD_ANYWHERE, values)).map(toRide);
 
-      const box = boxAround(near, MATCH.driverBoardMeters);
-      const rows = await run(BOARD_NEARBY, [
+      const rows = await run(BOARD_NEARBY, {
         ...values,
-        cellsIn(box, PICKUP_PRECISION),
-        ...circleValues(near, box),
-      ]);
+        cells: cellsIn(boxAround(near, MATCH.driverBoardMeters), PICKUP_PRECISION),
+        ...circleValues('near', near, MATCH.driverBoardMeters),
+      });
       return rows.map(toRide);
     },
   };

@@ -1,114 +1,118 @@
-import { hasEnded, membershipOf, type RideRecord } from '@seatfolk/core';
-import type { Transaction } from '../store';
-import { sql, type Run, type Write } from './database';
-import { cellOf, DESTINATION_PRECISION, PICKUP_PRECISION } from './geohash';
-import { RIDES_BY_ID } from './rideLists';
-import { toRide } from './rideRows';
+import { hasEnded, isoAt, membershipOf, type RideRecord } from '@seatfolk/core';
+import { sql, type Run } from '../database/statement';
+import { cellOf, PICKUP_PRECISION } from '../lib/geohash';
+import type { RideWrites } from '../store';
+import { EVERY_STATE } from './rideLocks';
+import { parametersFor, ROUTE_COLUMNS, routeValues } from './rideRows';
 
-const RIDE_EXISTS = sql('SELECT FROM rides WHERE id = $1');
-const LOCK_RIDE = sql('SELECT FROM rides WHERE id = $1 FOR NO KEY UPDATE');
+const ERASED_AT_ONCE = 1000;
 
-const LOCK_RIDES_OF_USER = sql<{ id: string }>(`
-  SELECT id FROM rides
-  WHERE id = ANY (ARRAY(
-    SELECT ride_id FROM memberships WHERE user_id = $1
-    UNION SELECT id FROM rides WHERE driver_id = $1
-  ))
-  ORDER BY id FOR NO KEY UPDATE`);
-
-const COUNT_WAITING = sql<{ count: number }>(`
-  SELECT count(*)::int FROM rides WHERE creator_id = $1 AND status IN ('open', 'full', 'driver_assigned')`);
-
-// In the order of `rideValues`, after the id.
 const WRITTEN_COLUMNS = `
-  creator_id, seats_taken, updated_at, status, others_ever_joined, driver_id, served_vehicle, ended_at,
-  depart_at, car_size, needs_driver, girls_only, note,
-  pickup_label, pickup_lat, pickup_lon, pickup_source_id, pickup_geohash,
-  destination_label, destination_lat, destination_lon, destination_source_id, dest_geohash`;
-const WRITTEN_VALUES = WRITTEN_COLUMNS.split(',')
-  .map((_, index) => `$${index + 2}`)
-  .join(', ');
+  creator_id, ${ROUTE_COLUMNS}, pickup_geohash, dest_geohash, depart_at, time_zone,
+  car_size, needs_driver, girls_only, note, fare_amount, fare_currency,
+  status, seats_taken, others_ever_joined, reminders_passed,
+  driver_id, driver_confirmed, served_vehicle, updated_at, ended_at`;
 
 const INSERT_RIDE = sql(`
   WITH ride AS (
-    INSERT INTO rides (id, created_at, ${WRITTEN_COLUMNS}) VALUES ($1, $4, ${WRITTEN_VALUES})
+    INSERT INTO rides (id, created_at, ${WRITTEN_COLUMNS})
+    VALUES ($id, $updated_at, ${parametersFor(WRITTEN_COLUMNS)})
   )
   INSERT INTO memberships (ride_id, user_id, party_size, joined_at, state, is_creator)
-  VALUES ($1, $2, $3, $4, 'joined', true)`);
+  VALUES ($id, $creator_id, $seats_taken, $updated_at, 'joined', true)`);
 
 const UPDATE_RIDE = sql(
-  `UPDATE rides SET (${WRITTEN_COLUMNS}) = (${WRITTEN_VALUES}) WHERE id = $1`,
+  `UPDATE rides SET (${WRITTEN_COLUMNS}) = (${parametersFor(WRITTEN_COLUMNS)}) WHERE id = $id`,
 );
 
 const SAVE_MEMBERSHIP = sql(`
-  INSERT INTO memberships AS m (ride_id, user_id, party_size, state, joined_at, left_at)
-  VALUES ($1, $2, $3, $4::membership_state, $5::timestamptz, CASE WHEN $4 <> 'joined' THEN $5 END)
+  INSERT INTO memberships AS m (ride_id, user_id, party_size, confirmed, state, joined_at, left_at)
+  VALUES (
+    $rideId, $userId, $partySize, $confirmed, $state::membership_state,
+    $now::timestamptz, CASE WHEN $state <> 'joined' THEN $now END
+  )
   ON CONFLICT (ride_id, user_id) DO UPDATE SET
-    party_size = $3,
-    state = $4,
-    joined_at = CASE WHEN $4 = 'joined' AND m.state <> 'joined' THEN $5 ELSE m.joined_at END,
-    left_at = CASE WHEN $4 <> 'joined' THEN coalesce(m.left_at, $5) END`);
+    party_size = $partySize,
+    confirmed = $confirmed,
+    state = $state,
+    joined_at = CASE WHEN $state = 'joined' AND m.state <> 'joined' THEN $now ELSE m.joined_at END,
+    left_at = CASE WHEN $state <> 'joined' THEN coalesce(m.left_at, $now) END`);
 
-const DELETE_MEMBERSHIP = sql('DELETE FROM memberships WHERE ride_id = $1 AND user_id = $2');
+const DELETE_MEMBERSHIP = sql(
+  'DELETE FROM memberships WHERE ride_id = $rideId AND user_id = $userId',
+);
 
-function rideValues(ride: RideRecord): unknown[] {
-  const { pickup, destination, driver } = ride;
-  const servedVehicle = hasEnded(ride.status) ? driver?.vehicle : null;
-  // prettier-ignore
-  return [
-    ride.id,
-    ride.creatorId, ride.seatsTaken, ride.updatedAt, ride.status, ride.othersEverJoined,
-    driver?.userId, servedVehicle, ride.endedAt,
-    ride.departAt, ride.carSize, ride.needsDriver, ride.girlsOnly, ride.note,
-    pickup.label, pickup.lat, pickup.lon, pickup.sourceId, cellOf(pickup, PICKUP_PRECISION),
-    destination.label, destination.lat, destination.lon, destination.sourceId,
-    cellOf(destination, DESTINATION_PRECISION),
-  ];
+const LOCK_PAST = sql<{ id: string }>(`
+  SELECT id FROM rides
+  WHERE id = ANY (ARRAY(
+    SELECT ride_id FROM memberships
+      WHERE user_id = $userId AND state IN (${EVERY_STATE}) AND ride_ended_at < $endedBefore
+    UNION ALL SELECT id FROM rides WHERE driver_id = $userId AND ended_at < $endedBefore
+    LIMIT ${ERASED_AT_ONCE}
+  ))
+  ORDER BY id FOR NO KEY UPDATE`);
+
+const ERASE_FROM_RIDES = sql(`
+  WITH gone AS (DELETE FROM memberships WHERE ride_id = ANY ($ids) AND user_id = $userId)
+  UPDATE rides r SET
+    seats_taken = (
+      SELECT coalesce(sum(party_size) FILTER (WHERE state = 'joined' AND user_id <> $userId), 0)
+      FROM memberships WHERE ride_id = r.id
+    ),
+    creator_id = nullif(creator_id, $userId),
+    note = CASE WHEN creator_id = $userId THEN '' ELSE note END,
+    driver_id = nullif(driver_id, $userId),
+    served_vehicle = CASE WHEN driver_id <> $userId THEN served_vehicle END,
+    updated_at = greatest($now, updated_at + interval '1 ms')
+  WHERE id = ANY ($ids)`);
+
+function rideValues(ride: RideRecord): object {
+  const { driver, fare } = ride;
+  return {
+    id: ride.id,
+    creator_id: ride.creatorId,
+    pickup_geohash: cellOf(ride.pickup, PICKUP_PRECISION),
+    depart_at: ride.departAt,
+    time_zone: ride.timeZone,
+    car_size: ride.carSize,
+    needs_driver: ride.needsDriver,
+    girls_only: ride.girlsOnly,
+    note: ride.note,
+    fare_amount: fare?.amount,
+    fare_currency: fare?.currency,
+    status: ride.status,
+    seats_taken: ride.seatsTaken,
+    others_ever_joined: ride.othersEverJoined,
+    reminders_passed: ride.remindersPassed,
+    driver_id: driver?.userId,
+    driver_confirmed: driver?.confirmed ?? true,
+    served_vehicle: hasEnded(ride.status) ? driver?.vehicle : null,
+    updated_at: ride.updatedAt,
+    ended_at: ride.endedAt,
+    ...routeValues(ride),
+  };
 }
 
-type RideWrites = Pick<
-  Transaction,
-  'lockRide' | 'lockRidesOf' | 'readRide' | 'countWaitingRides' | 'insertRide' | 'saveRide'
->;
-
-export function rideWrites(run: Run, write: Write): RideWrites {
-  async function readRides(rideIds: string[]): Promise<RideRecord[]> {
-    return (await run(RIDES_BY_ID, [rideIds])).map(toRide);
-  }
-
+export function rideWrites(run: Run): RideWrites {
   return {
-    // Two statements: one that waited for the lock would still see the members from before it.
-    async lockRide(rideId) {
-      const [locked, [ride]] = await Promise.all([run(LOCK_RIDE, [rideId]), readRides([rideId])]);
-      // A ride committed between the two was read without its lock, so it does not exist yet.
-      return locked.length > 0 && ride ? ride : null;
-    },
-
-    async lockRidesOf(userId) {
-      const locked = await run(LOCK_RIDES_OF_USER, [userId]);
-      return readRides(locked.map(({ id }) => id));
-    },
-
-    // A new ride's id is almost never saved yet, and the short statement says so at half the cost.
-    async readRide(rideId) {
-      const exists = (await run(RIDE_EXISTS, [rideId])).length > 0;
-      return exists ? ((await readRides([rideId]))[0] ?? null) : null;
-    },
-
-    countWaitingRides: async (creatorId) => (await run(COUNT_WAITING, [creatorId]))[0]?.count ?? 0,
-
-    insertRide: (ride) => write(INSERT_RIDE, rideValues(ride)),
-
-    saveRide(before, after) {
-      write(UPDATE_RIDE, rideValues(after));
-      for (const { userId, partySize, state } of after.memberships) {
-        const stored = membershipOf(before, userId);
-        if (stored?.partySize === partySize && stored.state === state) continue;
-        write(SAVE_MEMBERSHIP, [after.id, userId, partySize, state, after.updatedAt]);
+    save(before, after) {
+      void run(before ? UPDATE_RIDE : INSERT_RIDE, rideValues(after));
+      if (!before) return;
+      const rideId = after.id;
+      // A membership that a change left alone is the very same object.
+      for (const membership of after.memberships) {
+        if (!before.memberships.includes(membership))
+          void run(SAVE_MEMBERSHIP, { rideId, now: after.updatedAt, ...membership });
       }
       for (const { userId } of before.memberships) {
-        if (!membershipOf(after, userId)) write(DELETE_MEMBERSHIP, [after.id, userId]);
+        if (!membershipOf(after, userId)) void run(DELETE_MEMBERSHIP, { rideId, userId });
       }
+    },
+
+    async eraseFromPast(userId, endedBefore, now) {
+      const locked = await run(LOCK_PAST, { userId, endedBefore: isoAt(endedBefore) });
+      void run(ERASE_FROM_RIDES, { userId, ids: locked.map(({ id }) => id), now: isoAt(now) });
+      return locked.length > 0;
     },
   };
 }

@@ -1,32 +1,38 @@
 import { isoAt } from '@seatfolk/core';
-import type { StoredSession, SessionQueries } from '../store';
-import { batched } from './batching';
-import { sql, tupleSql, type Run } from './database';
-import { toUser, USER_COLUMNS, type UserRow } from './users';
+import { batched } from '../database/batching';
+import { sql, type Run } from '../database/statement';
+import type { SessionQueries, StoredSession } from '../store';
+import { STORED_USER_COLUMNS, toStoredUser, type StoredUserRow } from './users';
 
-type SessionRow = [tokenHash: string, expiresAt: string, ...UserRow];
+type SessionRow = StoredUserRow & { token_hash: string; expires_at: Date };
 
-const BY_TOKEN_HASH = tupleSql<SessionRow>(`
-  SELECT s.token_hash, s.expires_at, ${USER_COLUMNS}
-  FROM sessions s JOIN users u ON u.id = s.user_id WHERE s.token_hash = ANY ($1)`);
-const CREATE = sql('INSERT INTO sessions (token_hash, user_id, expires_at) VALUES ($1, $2, $3)');
-const DELETE = sql('DELETE FROM sessions WHERE token_hash = $1');
+const BY_TOKEN_HASH = sql<SessionRow>(`
+  SELECT s.token_hash, s.expires_at, ${STORED_USER_COLUMNS}
+  FROM sessions s LEFT JOIN users u ON u.id = s.user_id WHERE s.token_hash = ANY ($hashes)`);
+const CREATE = sql(
+  'INSERT INTO sessions (token_hash, user_id, expires_at) VALUES ($tokenHash, $userId, $expiresAt)',
+);
+const DELETE = sql('DELETE FROM sessions WHERE token_hash = $tokenHash');
+const DELETE_OF_USER = sql('DELETE FROM sessions WHERE user_id = $userId');
 
-function toSession([tokenHash, expiresAt, ...user]: SessionRow): StoredSession {
-  return { tokenHash, expiresAt: Date.parse(expiresAt), user: toUser(user) };
+function toSession(row: SessionRow): StoredSession {
+  return { tokenHash: row.token_hash, expiresAt: row.expires_at.getTime(), ...toStoredUser(row) };
 }
 
 export function sessionQueries(run: Run): SessionQueries {
   return {
     byTokenHash: batched(
-      async (hashes) => (await run(BY_TOKEN_HASH, [hashes])).map(toSession),
+      async (hashes) => (await run(BY_TOKEN_HASH, { hashes })).map(toSession),
       (session) => session.tokenHash,
     ),
     async create(tokenHash, userId, expiresAt) {
-      await run(CREATE, [tokenHash, userId, isoAt(expiresAt)]);
+      await run(CREATE, { tokenHash, userId, expiresAt: isoAt(expiresAt) });
     },
     async delete(tokenHash) {
-      await run(DELETE, [tokenHash]);
+      await run(DELETE, { tokenHash });
+    },
+    async deleteAllOf(userId) {
+      await run(DELETE_OF_USER, { userId });
     },
   };
 }

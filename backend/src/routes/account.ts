@@ -2,17 +2,16 @@ import {
   myRidesRequestSchema,
   parse,
   passkeyIdSchema,
-  profileSchemaFor,
+  profileEditSchema,
+  profileSchema,
   pushDeviceSchema,
 } from '@seatfolk/core';
 import type { Express } from 'express';
 import { actorOf, sessionOf, type Gates } from '../middleware/gates';
-import { deleteAccount, registerPushDevice, saveProfile } from '../services/account';
+import { deleteAccount, editProfile, registerPushDevice, saveProfile } from '../services/account';
 import type { Context } from '../services/context';
 import { listSegment } from '../services/findRides';
 import { listPasskeys, removePasskey } from '../services/passkeys';
-
-const profileSchema = profileSchemaFor();
 
 export function addAccountRoutes(
   app: Express,
@@ -31,6 +30,11 @@ export function addAccountRoutes(
   app.put('/me', ...signedIn, async (request, response) => {
     const profile = parse(profileSchema, request.body);
     response.json(await saveProfile(context, sessionOf(response).user.id, profile));
+  });
+
+  app.patch('/me', ...withProfile, async (request, response) => {
+    const changes = parse(profileEditSchema, request.body);
+    response.json(await editProfile(context, actorOf(response).id, changes));
   });
 
   app.delete('/me', ...signedIn, async (_request, response) => {

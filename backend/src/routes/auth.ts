@@ -1,8 +1,9 @@
 import { codeRequestSchema, codeVerifySchema, parse } from '@seatfolk/core';
 import type { Express } from 'express';
-import { sessionOf, type Gates } from '../middleware/gates';
+import { networkOf } from '../lib/network';
+import { readJson, sessionOf, type Gates } from '../middleware/gates';
 import type { Context } from '../services/context';
-import { mailCode, redeemCode } from '../services/emailCodes';
+import { mailCode, signInWithCode } from '../services/emailCodes';
 import {
   addPasskey,
   optionsToAddPasskey,
@@ -12,14 +13,14 @@ import {
 import { endSession } from '../services/sessions';
 
 export function addAuthRoutes(app: Express, { anyone, signedIn }: Gates, context: Context): void {
-  app.post('/auth/code/request', ...anyone, async (request, response) => {
-    await mailCode(context, parse(codeRequestSchema, request.body).email);
+  app.post('/auth/code/request', anyone('code request'), readJson, async (request, response) => {
+    const network = networkOf(request, context.config.trustedProxies);
+    await mailCode(context, parse(codeRequestSchema, request.body), network);
     response.sendStatus(204);
   });
 
-  app.post('/auth/code/verify', ...anyone, async (request, response) => {
-    const { email, code } = parse(codeVerifySchema, request.body);
-    response.json(await redeemCode(context, email, code));
+  app.post('/auth/code/verify', anyone('code check'), readJson, async (request, response) => {
+    response.json(await signInWithCode(context, parse(codeVerifySchema, request.body)));
   });
 
   app.post('/auth/passkey/register/options', ...signedIn, async (_request, response) => {
@@ -31,13 +32,22 @@ export function addAuthRoutes(app: Express, { anyone, signedIn }: Gates, context
     response.sendStatus(204);
   });
 
-  app.post('/auth/passkey/assert/options', ...anyone, async (_request, response) => {
-    response.json(await optionsToSignIn(context));
-  });
+  app.post(
+    '/auth/passkey/assert/options',
+    anyone('passkey options'),
+    async (_request, response) => {
+      response.json(await optionsToSignIn(context));
+    },
+  );
 
-  app.post('/auth/passkey/assert/verify', ...anyone, async (request, response) => {
-    response.json(await signInWithPasskey(context, request.body));
-  });
+  app.post(
+    '/auth/passkey/assert/verify',
+    anyone('passkey check'),
+    readJson,
+    async (request, response) => {
+      response.json(await signInWithPasskey(context, request.body));
+    },
+  );
 
   app.post('/auth/sign-out', ...signedIn, async (_request, response) => {
     await endSession(context, sessionOf(response));

@@ -1,15 +1,16 @@
 import {
+  acceptSchema,
   driverBoardRequestSchema,
+  joinSchema,
   newRideSchema,
-  NOT_AVAILABLE,
   parse,
   partySchema,
   readUuid,
-  RefusalError,
   rideEditSchema,
   searchRequestSchema,
   type NewRide,
   type RideAction,
+  type SearchQuery,
 } from '@seatfolk/core';
 import type { Express, Request, RequestHandler } from 'express';
 import type { Clock } from '../lib/clock';
@@ -17,12 +18,13 @@ import { actorOf, type Gates } from '../middleware/gates';
 import { actOnRide } from '../services/actOnRide';
 import type { Context } from '../services/context';
 import { createRide } from '../services/createRide';
-import { listDriverBoard, readRide, searchRides } from '../services/findRides';
+import { findNearRides, listDriverBoard, readRide, searchRides } from '../services/findRides';
+import { idIn } from './params';
 
-function rideIdOf(request: Request): string {
-  const id = readUuid(request.params.id);
-  if (!id) throw new RefusalError(NOT_AVAILABLE);
-  return id;
+function searchIn({ query }: Request): SearchQuery {
+  const { pickupLat, pickupLon, destLat, destLon, time, seats } = parse(searchRequestSchema, query);
+  const pickup = { lat: pickupLat, lon: pickupLon };
+  return { pickup, destination: { lat: destLat, lon: destLon }, time, seats };
 }
 
 function parseNewRide(body: unknown, now: Clock): NewRide {
@@ -40,22 +42,18 @@ export function addRideRoutes(app: Express, { withProfile }: Gates, context: Con
     (actionOf: (request: Request) => RideAction): RequestHandler =>
     async (request, response) => {
       const action = actionOf(request);
-      response.json(await actOnRide(context, actorOf(response).id, rideIdOf(request), action));
+      response.json(await actOnRide(context, actorOf(response), idIn(request), action));
     };
   const addAction = (path: string, actionOf: (request: Request) => RideAction): void => {
     app.post(`/rides/:id/${path}`, ...withProfile, act(actionOf));
   };
 
   app.get('/rides/search', ...withProfile, async (request, response) => {
-    const { pickupLat, pickupLon, destLat, destLon, time, seats } = parse(
-      searchRequestSchema,
-      request.query,
-    );
-    const pickup = { lat: pickupLat, lon: pickupLon };
-    const destination = { lat: destLat, lon: destLon };
-    response.json(
-      await searchRides(context, actorOf(response), { pickup, destination, time, seats }),
-    );
+    response.json(await searchRides(context, actorOf(response), searchIn(request)));
+  });
+
+  app.get('/rides/nearby', ...withProfile, async (request, response) => {
+    response.json({ rides: await findNearRides(context, actorOf(response), searchIn(request)) });
   });
 
   app.get('/rides/driver-board', ...withProfile, async (request, response) => {
@@ -65,24 +63,25 @@ export function addRideRoutes(app: Express, { withProfile }: Gates, context: Con
   });
 
   app.get('/rides/:id', ...withProfile, async (request, response) => {
-    response.json(await readRide(context, actorOf(response), rideIdOf(request)));
+    response.json(await readRide(context, actorOf(response), idIn(request)));
   });
 
   app.post('/rides', ...withProfile, async (request, response) => {
     const wanted = parseNewRide(request.body, context.clock);
-    const { ride, isNew } = await createRide(context, actorOf(response).id, wanted);
+    const { ride, isNew } = await createRide(context, actorOf(response), wanted);
     response.status(isNew ? 201 : 200).json(ride);
   });
 
-  addAction('join', ({ body }) => ({ type: 'join', ...parse(partySchema, body) }));
+  addAction('join', ({ body }) => ({ type: 'join', ...parse(joinSchema, body) }));
   addAction('party', ({ body }) => ({ type: 'party', ...parse(partySchema, body) }));
   addAction('leave', () => ({ type: 'leave' }));
   addAction('cancel', () => ({ type: 'cancel' }));
-  addAction('members/:userId/remove', ({ params }) => ({
-    type: 'remove',
-    userId: readUuid(params.userId) ?? '',
-  }));
-  addAction('driver/accept', () => ({ type: 'accept' }));
+  for (const type of ['remove', 'confirm'] as const)
+    addAction(`members/:userId/${type}`, ({ params }) => ({
+      type,
+      userId: readUuid(params.userId) ?? '',
+    }));
+  addAction('driver/accept', ({ body = {} }) => ({ type: 'accept', ...parse(acceptSchema, body) }));
   addAction('driver/withdraw', () => ({ type: 'withdraw' }));
   addAction('pickup', () => ({ type: 'pickup' }));
   addAction('complete', () => ({ type: 'complete' }));

@@ -1,33 +1,44 @@
 import { randomUUID } from 'node:crypto';
-import { confirmRepeatedCreate, openRide, type NewRide, type Ride } from '@seatfolk/core';
+import {
+  confirmRepeatedCreate,
+  openRide,
+  viewAfterActing,
+  type Actor,
+  type NewRide,
+  type Ride,
+} from '@seatfolk/core';
+import { asActor } from './actors';
+import { announced } from './announcer';
 import type { Context } from './context';
-import { showRide } from './findRides';
-import { asActor } from './sessions';
 
-export async function createRide(
+export function createRide(
   context: Context,
-  userId: string,
+  asker: Actor,
   request: NewRide,
 ): Promise<{ ride: Ride; isNew: boolean }> {
-  const { actor, before, after } = await context.store.transaction(async (tx) => {
-    // The lock on the user puts a double tap's two requests one after the other.
-    const [user, saved, waitingRides] = await Promise.all([
-      tx.lockUser(userId),
-      request.id ? tx.readRide(request.id) : null,
-      tx.countWaitingRides(userId),
-    ]);
-    const actor = asActor(user);
-    if (saved) {
-      confirmRepeatedCreate(saved, request, actor);
-      return { actor, before: saved, after: saved };
-    }
-    const ride = openRide({ ...request, id: request.id ?? randomUUID() }, actor, {
-      now: context.clock(),
-      waitingRides,
-    });
-    tx.insertRide(ride);
-    return { actor, before: null, after: ride };
-  });
-  context.announce({ before, after, actorId: userId });
-  return { ride: showRide(after, actor, context.clock()), isNew: before === null };
+  return context.inTurn(asker.id, () =>
+    announced(context, async (tx, announcer) => {
+      // The lock on the user puts a double tap's two requests one after the other.
+      const [user, saved, waitingRides] = await Promise.all([
+        tx.users.lock(asker.id),
+        request.id ? tx.rides.read(request.id) : null,
+        tx.rides.countWaiting(asker.id),
+      ]);
+      const actor = asActor(user, asker.blockedIds);
+      const now = context.clock();
+      if (saved) {
+        const ride = viewAfterActing(saved, actor, now);
+        confirmRepeatedCreate(ride, request);
+        return { ride, isNew: false };
+      }
+
+      const after = openRide({ ...request, id: request.id ?? randomUUID() }, actor, {
+        now,
+        waitingRides,
+      });
+      announcer.save({ before: null, after, actorId: actor.id });
+      tx.alerts.removeFitting(actor.id, after);
+      return { ride: viewAfterActing(after, actor, now), isNew: true };
+    }),
+  );
 }

@@ -1,13 +1,14 @@
 import {
   LIMITS,
   NOT_AVAILABLE,
+  positionOf,
   rankMatches,
+  rankNearRides,
   refusal,
   RefusalError,
   viewOf,
   type Actor,
   type Match,
-  type MatchedRecord,
   type Matches,
   type Page,
   type Point,
@@ -20,10 +21,8 @@ import { readCursor, writeCursor } from '../lib/cursor';
 import type { PageWindow } from '../store';
 import type { Context } from './context';
 
-export function showRide(record: RideRecord | null, actor: Actor, now: number): Ride {
-  const ride = record && viewOf(record, actor, now);
-  if (!ride) throw new RefusalError(NOT_AVAILABLE);
-  return ride;
+function visible(records: RideRecord[], actor: Actor, now: number): Ride[] {
+  return records.flatMap((record) => viewOf(record, actor, now) ?? []);
 }
 
 export async function readRide(
@@ -31,7 +30,10 @@ export async function readRide(
   actor: Actor,
   rideId: string,
 ): Promise<Ride> {
-  return showRide(await store.rides.byId(rideId), actor, clock());
+  const record = await store.rides.byId(rideId);
+  const ride = record && viewOf(record, actor, clock());
+  if (!ride) throw new RefusalError(NOT_AVAILABLE);
+  return ride;
 }
 
 export async function searchRides(
@@ -40,10 +42,22 @@ export async function searchRides(
   query: SearchQuery,
 ): Promise<Matches> {
   const now = clock();
-  const ranked = rankMatches(await store.rides.matching(query, actor, now), query);
-  const show = ({ ride, ...closeness }: MatchedRecord): Match =>
-    Object.assign(showRide(ride, actor, now), closeness);
-  return { rides: ranked.rides.map(show), withDriver: ranked.withDriver.map(show) };
+  return rankMatches(
+    visible(await store.rides.fitting('match', query, actor, now), actor, now),
+    query,
+  );
+}
+
+export async function findNearRides(
+  { store, clock }: Context,
+  actor: Actor,
+  query: SearchQuery,
+): Promise<Match[]> {
+  const now = clock();
+  return rankNearRides(
+    visible(await store.rides.fitting('near', query, actor, now), actor, now),
+    query,
+  );
 }
 
 async function pageOf(
@@ -54,9 +68,11 @@ async function pageOf(
 ): Promise<Page> {
   // One ride more than a page shows whether another page follows.
   const records = await load({ after: readCursor(cursor), limit: LIMITS.pageSize + 1 });
-  const rides = records.slice(0, LIMITS.pageSize).map((record) => showRide(record, actor, now));
-  const last = rides.at(-1);
-  return { rides, nextCursor: last && records.length > rides.length ? writeCursor(last) : null };
+  const last = records.length > LIMITS.pageSize ? records[LIMITS.pageSize - 1] : undefined;
+  return {
+    rides: visible(records.slice(0, LIMITS.pageSize), actor, now),
+    nextCursor: last ? writeCursor(positionOf(last)) : null,
+  };
 }
 
 export function listSegment(
@@ -65,7 +81,8 @@ export function listSegment(
   segment: Segment,
   cursor?: string,
 ): Promise<Page> {
-  return pageOf(actor, cursor, clock(), (page) => store.rides.inSegment(actor, segment, page));
+  const now = clock();
+  return pageOf(actor, cursor, now, (page) => store.rides.inSegment(actor, segment, page, now));
 }
 
 export function listDriverBoard(

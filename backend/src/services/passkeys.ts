@@ -122,12 +122,12 @@ export async function optionsToSignIn({
   return options;
 }
 
-export function signInWithPasskey(
+export async function signInWithPasskey(
   context: Context,
   response: AuthenticationResponseJSON,
 ): Promise<SignIn> {
   const { store } = context;
-  return orRefuse(async () => {
+  const { user } = await orRefuse(async () => {
     const credential = await store.passkeys.byId(parse(passkeyIdSchema, response).id);
     if (!credential) return null;
     const { verified, authenticationInfo } = await verifyAuthenticationResponse({
@@ -137,9 +137,9 @@ export function signInWithPasskey(
     });
     if (!verified) return null;
     await store.passkeys.saveCounter(credential.id, authenticationInfo.newCounter);
-    const user = await store.users.byId(credential.userId);
-    return user && startSession(context, user);
+    return store.users.byId(credential.userId);
   });
+  return startSession(context, user);
 }
 
 export function listPasskeys({ store }: Context, userId: string): Promise<PasskeySummary[]> {

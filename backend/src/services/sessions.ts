@@ -1,50 +1,25 @@
-import { hash, randomBytes } from 'node:crypto';
-import {
-  refusal,
-  RefusalError,
-  TIMING,
-  UNAUTHENTICATED,
-  type Actor,
-  type SignIn,
-  type User,
-} from '@seatfolk/core';
-import type { Parts } from '../parts';
+import { randomBytes } from 'node:crypto';
+import { TIMING, type SignIn, type User } from '@seatfolk/core';
 import type { StoredSession } from '../store';
+import { checkNotBanned } from './bans';
 import type { Context } from './context';
+import { hashToken } from './tokens';
 
-type SessionParts = Pick<Parts, 'store' | 'clock'>;
-
-export function hashToken(token: string): string {
-  return hash('sha256', token, 'base64url');
-}
-
-export async function startSession({ store, clock }: SessionParts, user: User): Promise<SignIn> {
+export async function startSession(
+  { store, clock }: Pick<Context, 'store' | 'clock'>,
+  user: User,
+): Promise<SignIn> {
   const token = randomBytes(32).toString('base64url');
   await store.sessions.create(hashToken(token), user.id, clock() + TIMING.signInLifetime);
+  // In this order, a ban that arrives meanwhile either ends the session or withholds its token.
+  await checkNotBanned(store, user.email);
   return { token, user };
 }
 
-export async function findSession(
-  { store, clock }: SessionParts,
-  token: unknown,
-): Promise<StoredSession | null> {
-  if (typeof token !== 'string') return null;
-  const session = await store.sessions.byTokenHash(hashToken(token));
-  return session && clock() <= session.expiresAt ? session : null;
-}
-
 export async function endSession(
-  { store, realtime }: Context,
+  { store, publish }: Context,
   { tokenHash, user }: StoredSession,
 ): Promise<void> {
   await store.sessions.delete(tokenHash);
-  realtime.publish({ kind: 'signOut', userId: user.id, tokenHash });
-}
-
-/** A null user is one whose account was deleted while their request waited for its lock. */
-export function asActor(user: User | null): Actor {
-  if (!user) throw new RefusalError(UNAUTHENTICATED);
-  if (!user.profile)
-    throw new RefusalError(refusal('profile_required', 'Set up your profile first.'));
-  return { id: user.id, profile: user.profile };
+  publish({ kind: 'signOut', userId: user.id, tokenHash });
 }

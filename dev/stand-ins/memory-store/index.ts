@@ -1,10 +1,52 @@
-import { DAY, HOUR, TIMING } from '@seatfolk/core';
 import pLimit from 'p-limit';
-import type { Store } from '../../../backend/src/store';
-import { codeQueries, passkeyQueries, sessionQueries, userQueries } from './accounts';
-import { rideQueries } from './rides';
-import { deleteWhere, Tables } from './tables';
-import { transactionOn } from './transaction';
+import type { Perishable, Store, Transaction } from '../../../backend/src/store';
+import { alertQueries, alertWrites, offerWrites } from './looking';
+import { mailQueries, noticeQueries, noticeWrites } from './notices';
+import { rideQueries, rideWrites } from './rides';
+import { codeQueries, codeWrites, passkeyQueries, sessionQueries } from './signIn';
+import { deleteWhere, Tables, type AtCommit } from './tables';
+import {
+  banQueries,
+  blockQueries,
+  blockWrites,
+  reportWrites,
+  userQueries,
+  userWrites,
+} from './users';
+
+function transactionOn(tables: Tables, atCommit: AtCommit): Transaction {
+  return {
+    rides: rideWrites(tables, atCommit),
+    notices: noticeWrites(tables, atCommit),
+    offers: offerWrites(tables, atCommit),
+    alerts: alertWrites(tables, atCommit),
+    users: userWrites(tables, atCommit),
+    blocks: blockWrites(tables, atCommit),
+    reports: reportWrites(tables, atCommit),
+    codes: codeWrites(tables, atCommit),
+  };
+}
+
+function purge(tables: Tables, what: Perishable, before: number): void {
+  switch (what) {
+    case 'sessions':
+    case 'challenges':
+      return deleteWhere<{ expiresAt: number }>(
+        tables[what],
+        ({ expiresAt }) => expiresAt < before,
+      );
+    case 'alerts':
+      return deleteWhere(tables.alerts, ({ alert }) => Date.parse(alert.time) < before);
+    case 'abandonedRides':
+      return deleteWhere(
+        tables.rides,
+        ({ memberships, driver, endedAt }) =>
+          memberships.length === 0 && !driver && endedAt !== null && Date.parse(endedAt) < before,
+      );
+    default:
+      return deleteWhere<{ at: number }>(tables[what], ({ at }) => at < before);
+  }
+}
 
 /** A store that lives and dies with the process. The real routes and services run on it. */
 export function createMemoryStore(): Store {
@@ -13,30 +55,27 @@ export function createMemoryStore(): Store {
 
   return {
     rides: rideQueries(tables),
+    notices: noticeQueries(tables),
+    mail: mailQueries(tables),
+    alerts: alertQueries(tables),
     users: userQueries(tables),
+    blocks: blockQueries(tables),
+    bans: banQueries(tables),
     sessions: sessionQueries(tables),
     codes: codeQueries(tables),
     passkeys: passkeyQueries(tables),
     transaction: (work) =>
       oneAtATime(async () => {
         const writes: (() => void)[] = [];
-        const result = await work(transactionOn(tables, (write) => writes.push(write)));
+        const atCommit: AtCommit = (write) =>
+          new Promise((resolve) => writes.push(() => resolve(write())));
+        const result = await work(transactionOn(tables, atCommit));
         for (const write of writes) write();
         return result;
       }),
-    async purge(now) {
-      deleteWhere(tables.sessions, (session) => session.expiresAt < now);
-      deleteWhere(tables.challenges, (challenge) => challenge.expiresAt < now);
-      deleteWhere(tables.codes, (code) => code.createdAt < now - HOUR);
-      deleteWhere(tables.reveals, (reveal) => reveal.at < now - DAY);
-      deleteWhere(
-        tables.rides,
-        ({ memberships, driver, endedAt }) =>
-          memberships.length === 0 &&
-          !driver &&
-          endedAt !== null &&
-          Date.parse(endedAt) < now - TIMING.abandonedRideKept,
-      );
+    async purge(what, before) {
+      purge(tables, what, before);
+      return false;
     },
     ping: async () => {},
     close: async () => {},

@@ -1,60 +1,91 @@
 import {
+  earliestFirst,
   endIfOverdue,
-  hasEnded,
-  isMatch,
+  fitOf,
   isOnDriverBoard,
+  isWaiting,
+  peopleIdsOf,
+  positionOf,
+  remind,
   roleOn,
-  sightOf,
+  segmentOf,
+  viewOf,
+  withoutPerson,
+  type Actor,
+  type ListPosition,
+  type Ride,
   type RideRecord,
-  type Segment,
-  type ViewerRole,
 } from '@seatfolk/core';
-import type { PageWindow, RideQueries } from '../../../backend/src/store';
-import type { Tables } from './tables';
-
-const ROLES_IN: Record<Segment, ViewerRole[]> = {
-  created: ['creator'],
-  joined: ['joined', 'driver'],
-  left: ['left', 'removed'],
-  history: ['creator', 'joined', 'driver'],
-};
+import type { PageWindow, RideQueries, Transaction } from '../../../backend/src/store';
+import type { AtCommit, Tables } from './tables';
 
 function pageOf(
   rides: RideRecord[],
   { after, limit }: PageWindow,
   direction: 1 | -1,
 ): RideRecord[] {
-  type Position = NonNullable<typeof after>;
-  const order = (a: Position, b: Position): number =>
-    direction * (a.departAt + a.id).localeCompare(b.departAt + b.id, 'en');
+  const order = (a: ListPosition, b: ListPosition): number => direction * earliestFirst(a, b);
   return rides
-    .filter((ride) => !after || order(ride, after) > 0)
-    .sort(order)
+    .filter((ride) => !after || order(positionOf(ride), after) > 0)
+    .sort((a, b) => order(positionOf(a), positionOf(b)))
     .slice(0, limit);
 }
 
 export function rideQueries(tables: Tables): RideQueries {
+  function seenBy(actor: Actor, now: number, wanted: (ride: Ride) => boolean): RideRecord[] {
+    return tables.ridesWhere((record) => {
+      const ride = viewOf(record, actor, now);
+      return ride !== null && wanted(ride);
+    });
+  }
+
   return {
     byId: async (rideId) => tables.ride(rideId),
-    matching: async (query, searcher, now) =>
-      tables.ridesWhere((ride) => isMatch(ride, query, searcher, now)),
+    fitting: async (fit, query, searcher, now) =>
+      seenBy(searcher, now, (ride) => fitOf(ride, query, searcher.profile, now) === fit),
     async driverBoard(driver, near, page, now) {
-      const rides = tables.ridesWhere((ride) => isOnDriverBoard(ride, driver, near, now));
-      return pageOf(rides, page, 1);
+      return pageOf(
+        seenBy(driver, now, (ride) => isOnDriverBoard(ride, driver.profile, near, now)),
+        page,
+        1,
+      );
     },
-    async inSegment({ id, profile }, segment, page) {
-      const isHistory = segment === 'history';
-      const rides = tables.ridesWhere((ride) => {
-        const role = roleOn(ride, id);
-        return (
-          hasEnded(ride.status) === isHistory &&
-          ROLES_IN[segment].includes(role) &&
-          sightOf(ride, role, profile) !== 'nothing'
-        );
-      });
-      return pageOf(rides, page, isHistory ? -1 : 1);
+    async inSegment(actor, segment, page, now) {
+      return pageOf(
+        seenBy(actor, now, (ride) => segmentOf(ride) === segment),
+        page,
+        segment === 'history' ? -1 : 1,
+      );
     },
-    overdueIds: async (now) =>
-      tables.ridesWhere((ride) => endIfOverdue(ride, now) !== ride).map(({ id }) => id),
+    countCompleted: async (userId) =>
+      tables.ridesWhere((ride) => ride.status === 'completed' && peopleIdsOf(ride).includes(userId))
+        .length,
+  };
+}
+
+/** Transactions run one at a time, so locking is plain reading. */
+export function rideWrites(tables: Tables, atCommit: AtCommit): Transaction['rides'] {
+  const ridesOf = (userId: string): RideRecord[] =>
+    tables.ridesWhere((ride) => roleOn(ride, userId) !== 'none');
+  const endedBefore = (time: number, { endedAt }: RideRecord): boolean =>
+    endedAt !== null && Date.parse(endedAt) < time;
+  const put = (ride: RideRecord): void => void atCommit(() => tables.rides.set(ride.id, ride));
+
+  return {
+    read: async (rideId) => tables.ride(rideId),
+    lock: async (rideId) => tables.ride(rideId),
+    lockOf: async (userId, since) => ridesOf(userId).filter((ride) => !endedBefore(since, ride)),
+    lockOverdue: async (now, limit) =>
+      tables.ridesWhere((ride) => endIfOverdue(ride, now) !== ride).slice(0, limit),
+    lockToRemind: async (now, limit) =>
+      tables.ridesWhere((ride) => remind(ride, now).after !== ride).slice(0, limit),
+    countWaiting: async (creatorId) =>
+      tables.ridesWhere((ride) => ride.creatorId === creatorId && isWaiting(ride.status)).length,
+    save: (_before, after) => put(after),
+    async eraseFromPast(userId, time, now) {
+      const past = ridesOf(userId).filter((ride) => endedBefore(time, ride));
+      for (const ride of past) put(withoutPerson(ride, userId, now));
+      return past.length > 0;
+    },
   };
 }

@@ -15,7 +15,9 @@ const production = setUpProduction(2);
 
 const listenOnSecond = (person) => listen(person.via(production.servers[1]));
 const mailTo = ({ email }) =>
-  production.mailbox.mail.filter(({ to, subject }) => to === email && !subject.includes('code'));
+  production.mailbox.mail.filter(
+    ({ to, subject }) => to === email && !/code|your way/.test(subject),
+  );
 
 test('all five events reach the other process, after the commit', async () => {
   const [creator, joiner, driver] = await Promise.all([
@@ -79,7 +81,7 @@ test('a notification goes to the open socket and by mail, with typed text intact
 
   await expect
     .poll(socket.notices)
-    .toEqual([{ title: expect.any(String), body: expect.stringContaining(name) }]);
+    .toMatchObject([{ kind: 'member_joined', body: expect.stringContaining(name) }]);
   const [{ title, body }] = socket.notices();
   await expect
     .poll(() => mailTo(creator))
@@ -123,7 +125,7 @@ test('SIGTERM finishes and announces the request in flight, and takes no new one
   const [response] = await once(join.end('{"partySize":2}'), 'response');
   expect(seatsOf(await json(response))).toBe('3/4 open');
   expect(await exitCode).toBe(0);
-  expect(mailTo(creator)).toHaveLength(1);
+  await expect.poll(() => mailTo(creator)).toHaveLength(1);
   await staying.hears(ride, ['ride.updated', 'member.joined']);
   await expect.poll(staying.notices).toHaveLength(1);
 });

@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { request } from 'node:http';
 import { describe, expect, test } from 'vitest';
-import { requestCode } from '../../support/codes';
+import { requestCode, signInByCode } from '../../support/codes';
 import { AIRPORT, CAMPUS } from '../../support/geo';
 import { ok, outcomeOf, send, tally } from '../../support/http';
 import { inTurn, times } from '../../support/lists';
@@ -123,6 +125,68 @@ describe('the production server', () => {
     });
   });
 
+  test('names its operator from the other settings, unless told otherwise', async () => {
+    const server = await production.start({
+      MAIL_FROM: '"Rides, Inc." <hello@example.org>',
+      PUBLIC_URL: 'https://rides.example.org',
+    });
+    expect((await get('/privacy', server)).text).toMatch(
+      /rides\.example\.org[^]*>hello@example\.org</,
+    );
+  });
+
+  test('starts as a user who has no name, when the address names one', async () => {
+    const noName = `import os from 'node:os'; import { syncBuiltinESMExports } from 'node:module';
+      os.userInfo = () => { throw new Error('No such user.'); }; syncBuiltinESMExports();`;
+    const server = await production.start({
+      NODE_OPTIONS: `--import=data:text/javascript,${encodeURIComponent(noName)}`,
+    });
+    expect(await outcomeOf(get('/health', server))).toBe('200');
+  });
+
+  test('stops cleanly although a client never finishes its request', async () => {
+    const server = await production.start();
+    const stalled = request(`${server.url}/auth/code/request`, {
+      method: 'POST',
+      headers: { expect: '100-continue' },
+    });
+    await once(
+      stalled.on('error', () => {}),
+      'continue',
+    );
+    expect(await server.signal('SIGTERM')).toBe(0);
+  });
+
+  test('bans and unbans a mailbox by command, whatever the secret', async () => {
+    const [person, member] = await inTurn(2, production.woman);
+    const ride = await person.newRide();
+    await ok(member.join(ride));
+    const [own, others] = [await listen(person), await listen(member)];
+    async function command(...args) {
+      const run = launch('ban.js', { DATABASE_URL: production.databaseUrl }, ...args);
+      return [await run.exitCode, run.output().trim()];
+    }
+
+    expect(await command('nobody')).toEqual([1, expect.stringContaining('email address')]);
+    expect(await command(person.email.replace('@', '+x@').toUpperCase())).toEqual([
+      0,
+      `Banned ${person.email}, which has 1 account.`,
+    ]);
+    await expect.poll(() => own.disconnections).toEqual(['io server disconnect']);
+    await expect.poll(others.notices).toMatchObject([{ kind: 'ride_cancelled' }]);
+    const rekeyed = await production.start({ AUTH_SECRET: 't'.repeat(32) });
+    const attempt = { email: person.email, code: await requestCode(rekeyed, person.email) };
+    expect(await outcomeOf(person.via(rekeyed).call('POST /auth/code/verify', attempt))).toBe(
+      '403 banned',
+    );
+
+    expect(await command('--lift', person.email)).toEqual([
+      0,
+      `${person.email} can sign in again.`,
+    ]);
+    expect((await signInByCode(rekeyed, person.email)).id).toBe(person.id);
+  });
+
   test('logs requests and failures with no token, code, phone, email or coordinates', async () => {
     const server = await production.start();
     const person = (await production.driver()).via(server);
@@ -180,12 +244,21 @@ describe('migrating', () => {
 
   test('twice at once, and again over data, is harmless', async () => {
     await runSql(production.databaseUrl, 'DROP SCHEMA public CASCADE; CREATE SCHEMA public');
+    const early = await production.start();
+    for (const route of ['GET /health', 'POST /auth/passkey/assert/options'])
+      expect(await send(early.url, route)).toMatchObject({
+        status: 503,
+        text: expect.stringContaining('npm run migrate'),
+      });
+    await expect.poll(early.output).toContain('npm run migrate');
+
     const runs = times(2, migrate);
     expect(await Promise.all(runs.map((run) => run.exitCode))).toEqual([0, 0]);
     expect(runs.filter((run) => run.output().startsWith('Applied'))).toHaveLength(1);
 
-    production.servers.push(await production.start());
+    production.servers.push(early);
     await (await production.woman()).newRide();
+    await early.signal('SIGTERM');
     const before = await dumpOf(production.databaseUrl);
     expect(await migrate().exitCode).toBe(0);
     expect(await dumpOf(production.databaseUrl)).toBe(before);

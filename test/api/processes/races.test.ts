@@ -163,3 +163,33 @@ test("people on each other's rides delete their accounts while joining and creat
     for (const ride of rides) expect((await observer.view(ride)).status).toBe('cancelled');
   });
 });
+
+test('of ten who move to one last seat, nine keep their own rides', async () => {
+  await inTurn(5, async () => {
+    const movers = crowd.slice(10, 20);
+    const [ride, ...own] = await Promise.all([
+      observer.newRide({ partySize: 3 }),
+      ...movers.map((mover) => mover.newRide()),
+    ]);
+    const replies = await Promise.all(movers.map((mover, index) => mover.move(ride, own[index])));
+    expect(await tally(replies)).toEqual({ 200: 1, '409 seats_taken': 9 });
+    expect((await Promise.all(own.map(observer.view))).map(({ status }) => status)).toEqual(
+      replies.map(({ status }) => (status === 200 ? 'cancelled' : 'open')),
+    );
+  });
+});
+
+test('two who move to each other’s rides at once end up on one of them', async () => {
+  const [first, second] = crowd.slice(20);
+  await inTurn(20, async () => {
+    const [hers, theirs] = await Promise.all([first.newRide(), second.newRide()]);
+    expect(await tally([first.move(theirs, hers), second.move(hers, theirs)])).toEqual({
+      200: 1,
+      '409 ride_closed': 1,
+    });
+    expect((await Promise.all([hers, theirs].map(observer.view))).map(seatsOf).sort()).toEqual([
+      '1/4 cancelled',
+      '2/4 open',
+    ]);
+  });
+});

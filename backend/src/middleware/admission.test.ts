@@ -1,0 +1,61 @@
+import { EventEmitter } from 'node:events';
+import { beforeEach, expect, test, vi } from 'vitest';
+import { withAdmission } from './admission';
+
+let served, refused, arrive;
+
+beforeEach(() => {
+  vi.useFakeTimers();
+  [served, refused] = [[], []];
+  const listener = withAdmission((_request, response) => served.push(response));
+  const writeHead = (status, headers) => ({
+    end: (body) => refused.push({ status, headers, ...JSON.parse(body) }),
+  });
+  arrive = (count, request = {}) => {
+    for (let made = 0; made < count; made++)
+      listener(
+        { url: '/me', socket: {}, ...request },
+        Object.assign(new EventEmitter(), { writeHead }),
+      );
+  };
+  return () => vi.useRealTimers();
+});
+
+function finishAll() {
+  for (const response of served) response.emit('close');
+}
+
+test('a burst waits in line and is served whole', () => {
+  arrive(2000);
+  expect(served).toHaveLength(128);
+  finishAll();
+  vi.runAllTimers();
+  expect([served.length, refused.length]).toEqual([2000, 0]);
+});
+
+test('a line that does not clear refuses newcomers, but not the health check, until it has', () => {
+  arrive(1000);
+  vi.advanceTimersByTime(1500);
+  arrive(10);
+  arrive(1, { url: '/health' });
+  vi.advanceTimersByTime(150);
+  expect(refused).toHaveLength(10);
+  expect(refused[0]).toMatchObject({
+    status: 503,
+    code: 'unavailable',
+    headers: { 'Retry-After': 1 },
+  });
+
+  finishAll();
+  arrive(500);
+  finishAll();
+  expect(served).toHaveLength(1501);
+});
+
+test('requests that stall give up their places, and those whose clients left are never served', () => {
+  arrive(128);
+  arrive(50, { socket: { destroyed: true } });
+  arrive(1);
+  vi.advanceTimersByTime(500);
+  expect(served).toHaveLength(129);
+});
