@@ -11,8 +11,14 @@ const STAND_INS = {
 const APP = { regex: 'mobile-app', message: 'What app and server share lives in core.' };
 const SERVER = { regex: 'backend', message: 'What app and server share lives in core.' };
 const NODE = { regex: '^node:', message: 'This code runs on phones.' };
-const SQL = { regex: '^pg$|/(repositories|database)/', message: 'Go through the store that is handed in.' };
-const RIDES = { regex: '^@seatfolk/|/(repositories|services|store)', message: 'This folder knows no ride.' };
+const SQL = {
+  regex: '^pg$|/(repositories|database)/',
+  message: 'Go through the store that is handed in.',
+};
+const RIDES = {
+  regex: '^@seatfolk/|/(repositories|services|store)',
+  message: 'This folder knows no ride.',
+};
 const NATIVE = {
   regex:
     '^(react-native-(maps|passkeys)|expo-(constants|crypto|secure-store|haptics|linking|localization|location|notifications|splash-screen)|@react-native-async-storage/.*)$',

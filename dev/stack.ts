@@ -3,8 +3,8 @@ import type { SignIn } from '@seatfolk/core';
 import { createLogger } from '../backend/src/lib/logger';
 import { createSmtpMailer } from '../backend/src/lib/mailer';
 import type { Config, Parts } from '../backend/src/parts';
-import { createPostgresLink } from '../backend/src/realtime/postgresLink';
 import { createPostgresStore } from '../backend/src/postgresStore';
+import { createPostgresLink } from '../backend/src/realtime/postgresLink';
 import { startServer, type RunningServer } from '../backend/src/server';
 import { saveProfile } from '../backend/src/services/account';
 import { startSession } from '../backend/src/services/sessions';
@@ -58,7 +58,7 @@ export async function startStack({ storage, config, parts, log }: StackOptions):
       authSecret: randomBytes(32).toString('hex'),
       requestsPerMinute: 300,
       joinsPerDay: 30,
-      operatorName: 'the Seatfolk dev server',
+      operatorName: 'Seatfolk Dev',
       supportEmail: 'support@example.com',
       appleAppIds: [],
       androidPackage: 'app.seatfolk',

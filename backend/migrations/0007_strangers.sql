@@ -4,12 +4,14 @@
 ALTER TABLE memberships ADD confirmed boolean NOT NULL DEFAULT true;
 ALTER TABLE rides ADD driver_confirmed boolean NOT NULL DEFAULT true;
 
+-- A block is two rows, one for each side, so one look-up finds all whom someone is kept from.
 CREATE TABLE blocks (
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
-  blocked_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
-  PRIMARY KEY (user_id, blocked_id)
+  other_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  is_blocker boolean NOT NULL,
+  PRIMARY KEY (user_id, other_id, is_blocker)
 );
-CREATE INDEX blocks_by_blocked ON blocks (blocked_id, user_id);
+CREATE INDEX blocks_by_other ON blocks (other_id);
 
 -- One row for each report of the last day. What it said is only in the operator's mail.
 CREATE TABLE reports (

@@ -2,13 +2,13 @@
 
 -- A copy of the ride's ended_at, so that a page of someone's rides is found without the rest.
 ALTER TABLE memberships ADD ride_ended_at timestamptz;
-DROP INDEX memberships_by_user;
 
 ALTER TABLE memberships DISABLE TRIGGER seats_add_up;
 UPDATE memberships SET ride_ended_at = ended_at FROM rides WHERE id = ride_id AND ended_at IS NOT NULL;
 ALTER TABLE memberships ENABLE TRIGGER seats_add_up;
 
-CREATE INDEX memberships_by_user ON memberships (user_id, state, ride_ended_at);
+-- By the id's bytes: given the plain id, a plan made on empty tables reads the whole primary key.
+CREATE INDEX memberships_by_end ON memberships (uuid_send(user_id), ride_ended_at);
 
 CREATE FUNCTION copy_ended_at() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN

@@ -1,4 +1,10 @@
-import { RefusalError, RIDE_ID_TAKEN, UNAUTHENTICATED, UNAVAILABLE } from '@seatfolk/core';
+import {
+  NOT_AVAILABLE,
+  RefusalError,
+  RIDE_ID_TAKEN,
+  UNAUTHENTICATED,
+  UNAVAILABLE,
+} from '@seatfolk/core';
 import pg from 'pg';
 import { openDatabase } from './database/database';
 import { DatabaseAway } from './database/failures';
@@ -33,6 +39,7 @@ function explain(error: unknown): never {
   // Two races end in a constraint: an account deleted mid-request, and two people with one ride id.
   if (error instanceof pg.DatabaseError) {
     if (error.constraint?.endsWith('_user_id_fkey')) throw new RefusalError(UNAUTHENTICATED);
+    if (error.constraint === 'blocks_other_id_fkey') throw new RefusalError(NOT_AVAILABLE);
     if (error.constraint === 'rides_pkey') throw new RefusalError(RIDE_ID_TAKEN);
   }
   throw error;

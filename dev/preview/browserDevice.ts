@@ -1,4 +1,3 @@
-import type { Point } from '@seatfolk/core';
 import type { Device, KeyValueStore, Passkeys } from '@seatfolk/mobile-app/device/types';
 import { StandInMap } from './map/StandInMap';
 import { phoneState } from './phoneState';
@@ -10,7 +9,7 @@ const tabStorage: KeyValueStore = {
   removeItem: async (key) => sessionStorage.removeItem(key),
 };
 
-async function answerOf(prompt: Promise<Credential | null>): Promise<object | null> {
+async function answerOf(prompt: Promise<Credential | null>): Promise<{ id: string } | null> {
   try {
     return ((await prompt) as PublicKeyCredential).toJSON();
   } catch (error) {
@@ -43,36 +42,38 @@ const links: Device['links'] = {
   canOpen: async (url) => !url.startsWith('whatsapp:') || phoneState.get().hasWhatsApp,
   open: handOver,
   openSettings: () => handOver('Settings'),
-  async share(url) {
-    await handOver(url);
-    await navigator.clipboard.writeText(url);
+  async share(text) {
+    await handOver(text);
+    await navigator.clipboard.writeText(text);
     return 'copied';
   },
 };
 
 const geolocation: Device['location'] = {
-  async permission() {
+  async current({ mayAsk }) {
     const { state } = await navigator.permissions.query({ name: 'geolocation' });
-    return state === 'prompt' ? 'undetermined' : state;
-  },
-  current: () =>
-    new Promise<Point | null>((resolve, reject) =>
+    if (!mayAsk && state !== 'granted') return null;
+    return new Promise((resolve, reject) =>
       navigator.geolocation.getCurrentPosition(
-        ({ coords }) => resolve({ lat: coords.latitude, lon: coords.longitude }),
+        ({ coords }) =>
+          resolve({ lat: coords.latitude, lon: coords.longitude, accuracyMeters: coords.accuracy }),
         (error) =>
           error.code === error.PERMISSION_DENIED ? resolve(null) : reject(new Error(error.message)),
         { timeout: 10_000, maximumAge: 60_000 },
       ),
-    ),
+    );
+  },
 };
 
 export function createBrowserDevice(apiUrl: string): Device {
+  const { hour12, timeZone } = new Intl.DateTimeFormat(navigator.language, {
+    hour: 'numeric',
+  }).resolvedOptions();
   return {
     apiUrl,
     region: new Intl.Locale(navigator.language).maximize().region ?? null,
-    uses24HourClock: !new Intl.DateTimeFormat(navigator.language, {
-      hour: 'numeric',
-    }).resolvedOptions().hour12,
+    uses24HourClock: !hour12,
+    timeZone: () => timeZone,
     Map: StandInMap,
     secureStore: tabStorage,
     storage: tabStorage,
@@ -88,6 +89,8 @@ export function createBrowserDevice(apiUrl: string): Device {
         return 'granted';
       },
       show: ({ title }) => handOver(`Alert: ${title}`),
+      onOpened: () => () => {},
+      clear: async () => {},
     },
     haptics: {
       success: () => navigator.vibrate?.(30),

@@ -11,7 +11,8 @@ export interface Entrance {
 
 export interface Account {
   user: User;
-  setUser(user: User): void;
+  /** Takes the account from a request's reply, and reads it again if the request fails. */
+  save(request: Promise<User>): Promise<void>;
 }
 
 export const [EntranceContext, useEntrance] = requiredContext<Entrance>('entrance');
@@ -19,7 +20,7 @@ export const [SessionContext, useSession] = requiredContext<Session>('session');
 export const [AccountContext, useAccount] = requiredContext<Account>('account');
 
 /** The signed-in person, on the screens that come after Profile Setup. */
-export function useActor(): Actor {
+export function useActor(): Pick<Actor, 'id' | 'profile'> {
   const { id, profile } = useAccount().user;
   if (!profile) throw new Error('This screen needs a profile.');
   return { id, profile };

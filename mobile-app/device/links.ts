@@ -1,5 +1,5 @@
 import * as Linking from 'expo-linking';
-import { Platform, Share } from 'react-native';
+import { Share } from 'react-native';
 import type { Device } from './types';
 
 export function createLinks(origin: string): Device['links'] {
@@ -15,9 +15,8 @@ export function createLinks(origin: string): Device['links'] {
       await Linking.openURL(url);
     },
     openSettings: Linking.openSettings,
-    async share(url) {
-      // Android's share sheet ignores `url`.
-      await Share.share(Platform.OS === 'ios' ? { url } : { message: url });
+    async share(message) {
+      await Share.share({ message });
       return 'shared';
     },
   };

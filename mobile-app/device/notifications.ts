@@ -27,12 +27,24 @@ export const notifications: Device['notifications'] = {
       await Notifications.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } }),
     );
   },
-  async show({ title, body }) {
+  async show({ title, body, rideId }) {
     if ((await notifications.permission()) !== 'granted') return;
     await openChannel();
     await Notifications.scheduleNotificationAsync({
-      content: { title, body, sound: true },
+      content: { title, body, sound: true, data: { rideId } },
       trigger: { channelId: CHANNEL_ID },
     });
   },
+  onOpened(listener) {
+    function report(response: Notifications.NotificationResponse | null): void {
+      const rideId = response?.notification.request.content.data?.rideId;
+      if (typeof rideId !== 'string') return;
+      Notifications.clearLastNotificationResponse();
+      listener(rideId);
+    }
+    report(Notifications.getLastNotificationResponse());
+    const subscription = Notifications.addNotificationResponseReceivedListener(report);
+    return () => subscription.remove();
+  },
+  clear: () => Notifications.dismissAllNotificationsAsync(),
 };

@@ -16,7 +16,7 @@ const ADVICE: [cause: RegExp, message: string][] = [
   [/ERR_BIOMETRIC/, 'Set up Face ID or Touch ID to use a passkey.'],
 ];
 
-async function answerOf(prompt: Promise<object | null>): Promise<object | null> {
+async function answerOf(prompt: Promise<{ id: string } | null>): Promise<{ id: string } | null> {
   try {
     return await prompt;
   } catch (error) {

@@ -31,8 +31,13 @@ export interface KeyValueStore {
 
 /** Each takes the server's WebAuthn options, and gives the response, or null if cancelled. */
 export interface Passkeys {
-  create(options: object): Promise<object | null>;
+  create(options: object): Promise<{ id: string } | null>;
   get(options: object): Promise<object | null>;
+}
+
+export interface Position extends Point {
+  /** How far off it may be. */
+  accuracyMeters: number;
 }
 
 export type Permission = 'granted' | 'denied' | 'undetermined';
@@ -44,6 +49,8 @@ export interface Device {
   /** The country of the device's locale, such as IN. */
   region: string | null;
   uses24HourClock: boolean;
+  /** The IANA name. It changes when the phone travels. */
+  timeZone(): string;
   Map: ComponentType<MapProps>;
   /** Holds the session token. */
   secureStore: KeyValueStore;
@@ -60,17 +67,19 @@ export interface Device {
     canOpen(url: string): Promise<boolean>;
     open(url: string): Promise<void>;
     openSettings(): Promise<void>;
-    share(url: string): Promise<'shared' | 'copied'>;
+    share(text: string): Promise<'shared' | 'copied'>;
   };
   location: {
-    permission(): Promise<Permission>;
-    /** Asks for permission if need be. Null if it is denied; rejects if there is no fix. */
-    current(): Promise<Point | null>;
+    /** Null without permission; rejects if there is no fix. It shows prompts only with `mayAsk`. */
+    current(options: { mayAsk: boolean }): Promise<Position | null>;
   };
   notifications: {
     permission(): Promise<Permission>;
     requestPermission(): Promise<Permission>;
     show(notice: Notice): Promise<void>;
+    /** Reports the ride of each alert that is tapped, also of one that opened the app. */
+    onOpened(listener: (rideId: string) => void): () => void;
+    clear(): Promise<void>;
   };
   haptics: { success(): void; warning(): void };
   newUuid(): string;

@@ -1,11 +1,17 @@
 import { useEffect, useState } from 'react';
+import { clockOffset, serverNow } from '../services/clock';
 
-/** The time, for screens whose buttons and words change as it passes. */
+/** The server's time, for screens whose buttons and words change as it passes. */
 export function useNow(tickMs = 10_000): number {
-  const [now, setNow] = useState(Date.now);
+  const [now, setNow] = useState(serverNow);
   useEffect(() => {
-    const timer = setInterval(() => setNow(Date.now()), tickMs);
-    return () => clearInterval(timer);
+    const tick = (): void => setNow(serverNow());
+    const timer = setInterval(tick, tickMs);
+    const unsubscribe = clockOffset.subscribe(tick);
+    return () => {
+      clearInterval(timer);
+      unsubscribe();
+    };
   }, [tickMs]);
   return now;
 }

@@ -1,41 +1,54 @@
-import type { Ride, RideAction } from '@seatfolk/core';
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { useEffect, useRef } from 'react';
+import { resultStands, type Ride, type RideAction } from '@seatfolk/core';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useDevice } from '../context/DeviceContext';
-import { useSession } from '../context/SessionContext';
+import { useActor, useSession } from '../context/SessionContext';
 import { useToast } from '../context/ToastContext';
-import { messageOf } from '../services/api/client';
+import { outcomeIsUnknown } from '../services/api/client';
+import { useFirstRidePrompt } from './useNotificationPermission';
+import { useSubmission, type Submission } from './useSubmission';
 
-interface Outcome {
+export interface Attempt {
+  action: RideAction;
   /** The toast after a success. */
   done: string;
-  onDone(): void;
 }
 
-/** The caller shows the error. If it has been closed by then, a toast does, so none is missed. */
-export function useRideAction(
-  rideId: string,
-  { done, onDone }: Outcome,
-): UseMutationResult<Ride, Error, RideAction> {
+/** If the reply is lost, it goes on watching the ride, and finishes when that shows the result. */
+export function useRideAction(ride: Ride, onDone: () => void): Submission<Attempt> {
   const { rideChanges } = useSession();
   const { haptics } = useDevice();
+  const actor = useActor();
   const toast = useToast();
-  const isShown = useRef(true);
-  useEffect(() => {
-    isShown.current = true;
-    return () => void (isShown.current = false);
-  }, []);
+  const promptIfFirstRide = useFirstRidePrompt();
+  const [unanswered, setUnanswered] = useState<Attempt[]>([]);
 
-  return useMutation({
-    mutationFn: (action: RideAction) => rideChanges.act(rideId, action),
-    onSuccess() {
-      haptics.success();
-      toast(done);
-      if (isShown.current) onDone();
-    },
-    onError(error) {
-      haptics.warning();
-      if (!isShown.current) toast(messageOf(error));
-    },
-  });
+  function finish({ action, done }: Attempt): void {
+    haptics.success();
+    toast(done);
+    if (action.type === 'join') promptIfFirstRide();
+    onDone();
+  }
+
+  const submission = useSubmission((attempt: Attempt) =>
+    rideChanges.act(ride.id, attempt.action).then(
+      () => {
+        setUnanswered([]);
+        finish(attempt);
+      },
+      (error: unknown) => {
+        haptics.warning();
+        if (outcomeIsUnknown(error)) setUnanswered([...unanswered, attempt]);
+        return Promise.reject(error);
+      },
+    ),
+  );
+
+  const proven =
+    !submission.isBusy && unanswered.find(({ action }) => resultStands(action, ride, actor.id));
+  const finishLate = useEffectEvent(finish);
+  useEffect(() => {
+    if (proven) finishLate(proven);
+  }, [proven]);
+
+  return submission;
 }

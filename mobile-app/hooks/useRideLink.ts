@@ -1,25 +1,21 @@
+import { rideIdIn } from '@seatfolk/core';
 import { useEffect, useState } from 'react';
 import { useDevice } from '../context/DeviceContext';
-import { rideIdIn } from '../utils/rideLinks';
 
-export interface RideLink {
-  rideId: string;
-  markOpened(): void;
-}
-
-/** Holds the last ride link until it can be opened, which may be after sign-in. */
-export function useRideLink(): RideLink | null {
-  const { links } = useDevice();
-  const [link, setLink] = useState<RideLink | null>(null);
+/** Holds the ride that a link, an alert or a toast leads to, which may have to wait for sign-in. */
+export function useRideLink(): [rideId: string | null, setRideId: (rideId: string | null) => void] {
+  const { links, notifications } = useDevice();
+  const [rideId, setRideId] = useState<string | null>(null);
 
   useEffect(() => {
     function receive(url: string | null): void {
-      const rideId = url && rideIdIn(url);
-      if (rideId) setLink({ rideId, markOpened: () => setLink(null) });
+      const linked = url && rideIdIn(url);
+      if (linked) setRideId(linked);
     }
     void links.initial().then(receive);
     return links.subscribe(receive);
   }, [links]);
+  useEffect(() => notifications.onOpened(setRideId), [notifications]);
 
-  return link;
+  return [rideId, setRideId];
 }

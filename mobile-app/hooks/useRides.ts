@@ -1,7 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import {
+  earliestFirst,
+  fitOf,
   hasEnded,
-  holdsSeat,
+  isAboard,
+  positionOf,
+  rankMatches,
+  rankNearRides,
+  type Match,
   type Matches,
   type Page,
   type Point,
@@ -12,36 +18,30 @@ import {
 import {
   useInfiniteQuery,
   useQuery,
-  type InfiniteData,
+  type UseInfiniteQueryOptions,
   type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useEffect } from 'react';
-import { useSession } from '../context/SessionContext';
+import { useEffect, useRef } from 'react';
+import { useActor, useSession } from '../context/SessionContext';
 import type { RidesApi } from '../services/api/rides';
 import { keys } from '../services/cache/keys';
+import { POLL_MS } from '../services/cache/queryClient';
+import { refetch } from '../services/cache/refetching';
 import { ridesIn } from '../services/cache/rideCache';
+import type { Session } from '../services/session';
+import { useNow } from './useNow';
 
-// New rides announce themselves to nobody, and a server that crashes can take an event with it.
-const POLL_MS = 30_000;
+// A screen that another covers watches and fetches nothing, and catches up when it is shown again.
 
 export type PagedRides = UseInfiniteQueryResult<Ride[]>;
-
-const isMine = (ride: Ride): boolean => holdsSeat(ride.viewer) || ride.viewer === 'driver';
 
 /** The server sends the events of one's own rides unasked; the others have to be watched. */
 function useWatched(rides: Ride[]): void {
   const { realtime } = useSession();
-  const rideIds = rides
-    .filter((ride) => !isMine(ride) && !hasEnded(ride.status))
-    .map(({ id }) => id)
-    .join();
+  const others = rides.filter((ride) => !isAboard(ride.viewer) && !hasEnded(ride.status));
+  const rideIds = useIsFocused() && others.map(({ id }) => id).join();
   useEffect(() => (rideIds ? realtime.watch(rideIds.split(',')) : undefined), [realtime, rideIds]);
-}
-
-function useRefetchOnReturn(refetch: () => unknown): void {
-  const navigation = useNavigation();
-  useEffect(() => navigation.addListener('focus', () => refetch()), [navigation, refetch]);
 }
 
 /** The data is null for a ride that is not available. */
@@ -52,66 +52,92 @@ export function useRide(rideId: string): UseQueryResult<Ride | null> {
     queryFn: () => rideCache.refresh(rideId),
     initialData: () => rideCache.find(rideId),
     refetchInterval: POLL_MS,
+    subscribed: useIsFocused(),
   });
   useWatched(ridesIn(query.data));
   return query;
 }
 
-export function useMatches(search: SearchQuery): UseQueryResult<Matches> {
-  const { api, rideCache } = useSession();
+export async function fetchRidesFor(
+  { api, rideCache }: Session,
+  search: SearchQuery,
+): Promise<Ride[]> {
+  const [{ rides, withDriver }, near] = await Promise.all([
+    api.rides.search(search),
+    api.rides.near(search),
+  ]);
+  return rideCache.absorb([...rides, ...withDriver, ...near]);
+}
+
+export interface Found extends Matches {
+  near: Match[];
+  query: UseQueryResult<Ride[]>;
+}
+
+/** The rides are measured and ranked here, so each moves or goes as soon as it changes. */
+export function useRidesFor(search: SearchQuery): Found {
+  const session = useSession();
+  const { profile } = useActor();
+  const now = useNow();
   const query = useQuery({
     queryKey: keys.search(search),
-    async queryFn() {
-      const matches = await api.rides.search(search);
-      rideCache.absorb(ridesIn(matches));
-      return matches;
-    },
+    queryFn: () => fetchRidesFor(session, search),
     refetchInterval: POLL_MS,
+    subscribed: useIsFocused(),
   });
-  useWatched(ridesIn(query.data));
-  useRefetchOnReturn(query.refetch);
-  return query;
+  const found = ridesIn(query.data);
+  useWatched(found);
+  const fitting = (fit: 'match' | 'near'): Ride[] =>
+    found.filter((ride) => fitOf(ride, search, profile, now) === fit);
+  return {
+    ...rankMatches(fitting('match'), search),
+    near: rankNearRides(fitting('near'), search),
+    query,
+  };
 }
 
-function usePagedRides(
+type PageOptions = UseInfiniteQueryOptions<Page, Error, Ride[], readonly unknown[], string | null>;
+
+function pagesOf(
+  { rideCache }: Session,
   queryKey: readonly unknown[],
   fetchPage: (cursor: string | null) => Promise<Page>,
-  refetchInterval?: number,
-): PagedRides {
-  const { rideCache } = useSession();
-  const query = useInfiniteQuery<Page, Error, Ride[], readonly unknown[], string | null>({
+): PageOptions {
+  return {
     queryKey,
     async queryFn({ pageParam }) {
-      const page = await fetchPage(pageParam);
-      rideCache.absorb(page.rides);
-      return page;
+      const { rides, nextCursor } = await fetchPage(pageParam);
+      return { rides: rideCache.absorb(rides), nextCursor };
     },
     initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,
-    select: ridesIn as (data: InfiniteData<Page>) => Ride[],
-    refetchInterval,
-  });
-  useWatched(query.data ?? []);
-  return query;
+    select: ridesIn,
+  };
+}
+
+export function historyOf(session: Session): PageOptions {
+  return pagesOf(session, keys.history, (cursor) => session.api.rides.mine('history', cursor));
 }
 
 export function useHistory(): PagedRides {
-  const { api } = useSession();
-  return usePagedRides(keys.history, (cursor) => api.rides.mine('history', cursor));
+  return useInfiniteQuery({ ...historyOf(useSession()), subscribed: useIsFocused() });
 }
 
 /** One board is cached, wherever it was fetched, so that it is still there offline after a move. */
 export function useDriverBoard(near: Point | null): PagedRides {
-  const { api, rideCache } = useSession();
-  const query = usePagedRides(
-    keys.driverBoard,
-    (cursor) => api.rides.driverBoard(near, cursor),
-    POLL_MS,
-  );
+  const session = useSession();
+  const query = useInfiniteQuery({
+    ...pagesOf(session, keys.driverBoard, (cursor) => session.api.rides.driverBoard(near, cursor)),
+    refetchInterval: POLL_MS,
+    subscribed: useIsFocused(),
+  });
+  useWatched(ridesIn(query.data));
+
+  const fetchedNear = useRef(near);
   useEffect(() => {
-    if (near) rideCache.refetch(keys.driverBoard);
-  }, [near, rideCache]);
-  useRefetchOnReturn(query.refetch);
+    if (fetchedNear.current !== near) refetch(session.queryClient, keys.driverBoard);
+    fetchedNear.current = near;
+  }, [near, session]);
   return query;
 }
 
@@ -124,27 +150,27 @@ async function wholeSegment(
   return nextCursor ? [...rides, ...(await wholeSegment(api, segment, nextCursor))] : rides;
 }
 
-/** All pages at once: these lists are short, and the overlap notice needs every ride in them. */
+/** All pages at once: these lists are short, and the overlap warning needs every ride in them. */
 export function useUpcoming(segment: Exclude<Segment, 'history'>): UseQueryResult<Ride[]> {
   const { api, rideCache } = useSession();
   const query = useQuery({
     queryKey: keys.upcoming(segment),
-    async queryFn() {
-      const rides = await wholeSegment(api.rides, segment);
-      rideCache.absorb(rides);
-      return rides;
-    },
-    // Find keeps the other two in use, so events have kept them fresh.
+    queryFn: async () => rideCache.absorb(await wholeSegment(api.rides, segment)),
+    // Events keep the other two fresh.
     staleTime: segment === 'left' ? 0 : POLL_MS,
+    refetchInterval: POLL_MS,
     refetchOnReconnect: 'always',
     refetchOnWindowFocus: 'always',
+    subscribed: useIsFocused(),
   });
-  useWatched(query.data ?? []);
+  useWatched(ridesIn(query.data));
   return query;
 }
 
-/** Every ride that has not ended and that the person sits in or drives. */
-export function useCommitments(): Ride[] {
-  const rides = [...ridesIn(useUpcoming('created').data), ...ridesIn(useUpcoming('joined').data)];
-  return rides.filter((ride) => isMine(ride) && !hasEnded(ride.status));
+/** Every ride that has not ended and that the person sits in or drives, soonest first. */
+export function useOwnRides(): Ride[] {
+  const [created, joined] = [useUpcoming('created').data, useUpcoming('joined').data];
+  return [...ridesIn(created), ...ridesIn(joined)]
+    .filter((ride) => isAboard(ride.viewer) && !hasEnded(ride.status))
+    .sort((a, b) => earliestFirst(positionOf(a), positionOf(b)));
 }

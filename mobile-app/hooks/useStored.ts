@@ -1,6 +1,7 @@
-import type { Place, SearchQuery } from '@seatfolk/core';
+import type { Place } from '@seatfolk/core';
 import { useQuery } from '@tanstack/react-query';
 import { useSession } from '../context/SessionContext';
+import type { Search } from '../navigation/routes';
 import { keys } from '../services/cache/keys';
 import { readJson, STORAGE_KEYS } from '../services/personalStorage';
 
@@ -25,7 +26,7 @@ function useStored<T>(key: string): Stored<T> {
   return [data, save];
 }
 
-export function useLastSearch(): Stored<SearchQuery<Place>> {
+export function useLastSearch(): Stored<Search> {
   return useStored(STORAGE_KEYS.lastSearch);
 }
 

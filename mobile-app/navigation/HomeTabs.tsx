@@ -5,13 +5,14 @@ import {
 import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '../components/common/Icon';
-import { withErrorBoundary } from '../components/common/ScreenBoundary';
 import { colors, fontFamily, typography } from '../design-system/tokens';
+import { useIdleWork } from '../hooks/useIdleWork';
 import { FindScreen } from '../screens/FindScreen';
 import { HistoryScreen } from '../screens/HistoryScreen';
 import { MyRidesScreen } from '../screens/MyRidesScreen';
 import { ProfileScreen } from '../screens/ProfileScreen';
 import type { TabRoutes } from './routes';
+import { screenLayout } from './screenLayout';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 const BAR_HEIGHT = 60;
@@ -26,9 +27,10 @@ function tab(title: string, icon: IconName): BottomTabNavigationOptions {
 
 export function HomeTabs(): ReactNode {
   const { bottom } = useSafeAreaInsets();
+  useIdleWork();
   return (
     <Tabs.Navigator
-      screenLayout={withErrorBoundary}
+      screenLayout={screenLayout}
       screenOptions={{
         headerShown: false,
         tabBarInactiveTintColor: colors.textMuted,

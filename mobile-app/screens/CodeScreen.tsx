@@ -1,84 +1,108 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { codeVerifySchema } from '@seatfolk/core';
+import {
+  CODE_INVALID,
+  codeVerifySchema,
+  invalidFields,
+  LIMITS,
+  readCode,
+  spanInWords,
+  TIMING,
+} from '@seatfolk/core';
 import { useState, type ReactNode } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { Button } from '../components/common/Button';
 import { Failure } from '../components/common/Callout';
-import { ActionBar, Body, InnerScreen } from '../components/common/Screen';
+import { Hint } from '../components/common/Field';
+import { FormBar, FormBody } from '../components/common/Form';
+import { InnerScreen } from '../components/common/Screen';
 import { Text } from '../components/common/Text';
 import { FormTextField } from '../components/common/TextField';
+import { useDevice } from '../context/DeviceContext';
 import { useEntrance } from '../context/SessionContext';
 import { useToast } from '../context/ToastContext';
 import { fontFamily } from '../design-system/tokens';
+import { useFormSubmission } from '../hooks/useFormSubmission';
 import { useNow } from '../hooks/useNow';
-import type { ScreenProps } from '../navigation/routes';
-import { hasCode, messageOf } from '../services/api/client';
-import { showRefusal } from '../utils/formErrors';
+import { useSubmission } from '../hooks/useSubmission';
+import type { ScreenProps, StackRoutes } from '../navigation/routes';
+import { ApiError, hasCode } from '../services/api/client';
+import { serverNow } from '../services/clock';
+import { requesterOf } from '../services/personalStorage';
 
 const RESEND_AFTER_SECONDS = 30;
 
-function ResendButton({
-  email,
-  onFailed,
-}: {
-  email: string;
-  onFailed(error: unknown): void;
-}): ReactNode {
+const WRONG_CODE = new ApiError(invalidFields({ code: CODE_INVALID.message }));
+
+function ResendButton({ email, wasJustSent }: StackRoutes['Code']): ReactNode {
+  const device = useDevice();
   const { auth } = useEntrance();
   const toast = useToast();
   const now = useNow(1000);
-  const [sentAt, setSentAt] = useState(now);
-  const [isSending, setIsSending] = useState(false);
-  const wait = RESEND_AFTER_SECONDS - Math.round((now - sentAt) / 1000);
+  const [sentAt, setSentAt] = useState(wasJustSent ? now : 0);
+  const wait = Math.min(
+    RESEND_AFTER_SECONDS,
+    RESEND_AFTER_SECONDS - Math.round((now - sentAt) / 1000),
+  );
 
-  function resend(): void {
-    setIsSending(true);
-    void auth
-      .requestCode(email)
-      .then(() => {
-        setSentAt(now);
-        toast('A new code is on its way');
-      }, onFailed)
-      .finally(() => setIsSending(false));
-  }
+  const { submit, isBusy, error } = useSubmission(async () => {
+    await auth.requestCode({ email, requester: await requesterOf(device) });
+    setSentAt(serverNow());
+    toast('A new code is on its way');
+  });
 
   return (
-    <Button
-      kind="quiet"
-      label={wait > 0 ? `Resend code in ${wait} s` : 'Resend code'}
-      disabled={wait > 0}
-      busy={isSending}
-      onPress={resend}
-    />
+    <>
+      <Failure error={error} />
+      <Button
+        kind="quiet"
+        label={wait > 0 ? `Resend code in ${wait} s` : 'Resend code'}
+        disabled={wait > 0}
+        busy={isBusy}
+        onPress={submit}
+      />
+    </>
   );
 }
 
 export function CodeScreen({ navigation, route }: ScreenProps<'Code'>): ReactNode {
   const { email } = route.params;
+  const device = useDevice();
   const { auth, enter } = useEntrance();
+  const [wasRefused, setWasRefused] = useState(false);
   const form = useForm({
     resolver: yupResolver(codeVerifySchema),
     defaultValues: { email, code: '' },
   });
 
-  function showFailure(error: unknown): void {
-    if (hasCode(error, 'code_invalid')) form.setError('code', { message: messageOf(error) });
-    else showRefusal(form, error);
+  const { submit, isBusy } = useFormSubmission(form, async ({ code }) => {
+    const signIn = await auth
+      .verifyCode({ email, code, requester: await requesterOf(device) })
+      .catch((error: unknown) => {
+        if (!hasCode(error, 'code_invalid')) throw error;
+        setWasRefused(true);
+        throw WRONG_CODE;
+      });
+    await enter(signIn);
+  });
+
+  function type(typed: string): void {
+    const isNewCode =
+      readCode(typed) !== null && readCode(typed) !== readCode(form.getValues('code'));
+    form.setValue('code', typed);
+    form.clearErrors();
+    if (isNewCode) submit();
   }
-  const verify = form.handleSubmit(({ code }) =>
-    auth.verifyCode(email, code).then(enter).catch(showFailure),
-  );
 
   return (
     <InnerScreen title="Sign in">
       <FormProvider {...form}>
-        <Body>
+        <FormBody>
           <Text role="heading" variant="title">
             Check your email
           </Text>
           <Text color="textSoft">
-            Enter the code that we sent to {email}. It works for 10 minutes.
+            Enter the code that we sent to {email}. It works for {spanInWords(TIMING.codeLifetime)}.
           </Text>
           <FormTextField
             name="code"
@@ -87,15 +111,18 @@ export function CodeScreen({ navigation, route }: ScreenProps<'Code'>): ReactNod
             inputMode="numeric"
             autoComplete="one-time-code"
             contentStyle={styles.digits}
-            onSubmitEditing={() => verify()}
+            onChangeText={type}
+            onSubmitEditing={() => submit()}
           />
-          <Failure error={form.formState.errors.root?.message} />
-          <ResendButton email={email} onFailed={showFailure} />
+          {wasRefused && (
+            <Hint>{`A code works only on the phone that asked for it, and stops after ${LIMITS.codeAttempts} wrong tries. To get a new one, tap Resend code.`}</Hint>
+          )}
+          <ResendButton {...route.params} />
           <Button kind="quiet" label="Change email" onPress={navigation.goBack} />
-        </Body>
-        <ActionBar>
-          <Button label="Sign in" busy={form.formState.isSubmitting} onPress={verify} />
-        </ActionBar>
+        </FormBody>
+        <FormBar>
+          <Button label="Sign in" busy={isBusy} onPress={submit} />
+        </FormBar>
       </FormProvider>
     </InnerScreen>
   );

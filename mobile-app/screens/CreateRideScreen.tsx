@@ -1,120 +1,93 @@
-import {
-  capacityProblem,
-  departureProblem,
-  type Match,
-  type Place,
-  type SearchQuery,
-} from '@seatfolk/core';
-import { useMutation } from '@tanstack/react-query';
-import { memo, useState, type ReactNode } from 'react';
-import { Keyboard } from 'react-native';
+import { mayRideGirlsOnly, searchLike, type Ride } from '@seatfolk/core';
+import { useState, type ReactNode } from 'react';
 import { InnerScreen } from '../components/common/Screen';
+import { ROUTE_ENDS } from '../components/ride/RouteLines';
 import { JoinInsteadSheet } from '../components/ride-form/JoinInsteadSheet';
 import { RideForm } from '../components/ride-form/RideForm';
-import {
-  useRideForm,
-  type CheckedRide,
-  type RideValues,
-} from '../components/ride-form/useRideForm';
+import { useRideForm, type CheckedRide } from '../components/ride-form/useRideForm';
 import { useDevice } from '../context/DeviceContext';
-import { useSession } from '../context/SessionContext';
+import { useActor, useSession } from '../context/SessionContext';
 import { useToast } from '../context/ToastContext';
-import { useStack, type ScreenProps } from '../navigation/routes';
-import { outcomeIsUnknown } from '../services/api/client';
-import { defaultDeparture } from '../utils/departure';
-import { showRefusal } from '../utils/formErrors';
+import { useFormSubmission } from '../hooks/useFormSubmission';
+import { useFirstRidePrompt } from '../hooks/useNotificationPermission';
+import { fetchRidesFor } from '../hooks/useRides';
+import type { ScreenProps, Search } from '../navigation/routes';
+import { keys } from '../services/cache/keys';
+import { isRawPosition, positionIn } from '../utils/pins';
 
-const LONGEST_LOOK_UP_MS = 2500;
-
-function startingValues(id: string, search: SearchQuery<Place> | undefined): RideValues {
-  const now = Date.now();
-  const partySize = search?.seats ?? 1;
-  return {
-    id,
-    pickup: search?.pickup ?? null,
-    destination: search?.destination ?? null,
-    departAt: search && !departureProblem(search.time, now) ? search.time : defaultDeparture(now),
-    carSize: capacityProblem({ carSize: 5, needsDriver: true }, partySize) ? 7 : 5,
-    partySize,
-    needsDriver: true,
-    girlsOnly: false,
-    note: '',
-  };
+interface Offer {
+  search: Search;
+  wantedGirlsOnly: boolean;
 }
 
-function searchFor({ pickup, destination, departAt, partySize }: CheckedRide): SearchQuery {
-  return { pickup, destination, time: departAt, seats: partySize };
-}
-
-const Creator = memo(function Creator({ from }: { from?: SearchQuery<Place> }): ReactNode {
-  const navigation = useStack();
+export function CreateRideScreen({ navigation, route }: ScreenProps<'CreateRide'>): ReactNode {
   const device = useDevice();
-  const { api, rideChanges } = useSession();
+  const session = useSession();
+  const { profile } = useActor();
   const toast = useToast();
-  // One id for the life of the form makes a second tap or a retry the same ride.
-  const [start] = useState(() => startingValues(device.newUuid(), from));
-  const form = useRideForm(start);
-  const [offer, setOffer] = useState<{ wanted: CheckedRide; matches: Match[] } | null>(null);
+  const promptIfFirstRide = useFirstRidePrompt();
+  const draft = route.params?.draft;
+  const form = useRideForm({ ...draft, girlsOnly: draft?.girlsOnly && mayRideGirlsOnly(profile) });
+  const [offer, setOffer] = useState<Offer | null>(null);
+  // From then on the ride may exist, so joining another is no longer “instead”.
+  const [wasSent, setWasSent] = useState(false);
 
-  const saving = useMutation({
-    mutationFn: rideChanges.create,
-    onSuccess({ asAsked }) {
-      device.haptics.success();
-      toast(asAsked ? 'Ride created' : 'This ride was already saved, with your earlier details.');
+  async function save(wanted: CheckedRide): Promise<void> {
+    setWasSent(true);
+    const { asAsked } = await session.rideChanges.create(wanted);
+    device.haptics.success();
+    toast(asAsked ? 'Ride created' : 'This ride was already saved, with your earlier details.');
+    navigation.replace('RideDetail', { rideId: wanted.id });
+    promptIfFirstRide();
+  }
+
+  async function offerRidesOrSave(wanted: CheckedRide): Promise<void> {
+    const search = {
+      ...searchLike({ ...wanted, seatsTaken: wanted.partySize }),
+      timeZone: wanted.timeZone,
+    };
+    // A failed look-up counts as no rides: it must never stop a ride from being saved.
+    const found: Ride[] | undefined = await fetchRidesFor(session, search).catch(() => undefined);
+    session.queryClient.setQueryData(keys.search(search), found);
+    if (found?.length) setOffer({ search, wantedGirlsOnly: wanted.girlsOnly });
+    else await save(wanted);
+  }
+
+  const { submit, isBusy } = useFormSubmission(
+    form,
+    async (wanted, { hasDeclined }: { hasDeclined: boolean }) => {
+      const end = ROUTE_ENDS.find((name) => isRawPosition(wanted[name]));
+      if (end)
+        navigation.navigate('MapPicker', {
+          end,
+          returnTo: 'CreateRide',
+          located: positionIn(wanted[end]),
+        });
+      else await (hasDeclined || wasSent ? save(wanted) : offerRidesOrSave(wanted));
     },
-    onError: (error) => showRefusal(form, error),
-  });
-  const lookUp = useMutation({
-    mutationFn: (wanted: CheckedRide) => api.rides.search(searchFor(wanted), LONGEST_LOOK_UP_MS),
-  });
-
-  function save(wanted: CheckedRide): void {
-    setOffer(null);
-    saving.mutate(wanted, {
-      onSuccess: ({ ride }) => navigation.replace('RideDetail', { rideId: ride.id }),
-    });
-  }
-
-  function offerMatchesOrSave(wanted: CheckedRide): void {
-    Keyboard.dismiss();
-    lookUp.mutate(wanted, {
-      // A failed look-up counts as no matches: it must never stop a ride from being saved.
-      onSettled(found) {
-        const matches = found ? [...found.rides, ...found.withDriver] : [];
-        if (matches.length > 0) setOffer({ wanted, matches });
-        else save(wanted);
-      },
-    });
-  }
+  );
 
   return (
-    <>
-      <RideForm
-        form={form}
-        busy={lookUp.isPending || saving.isPending}
-        onSubmit={outcomeIsUnknown(saving.error) ? save : offerMatchesOrSave}
-      />
+    <InnerScreen title="Create ride">
+      <RideForm form={form} busy={isBusy} onSubmit={() => submit({ hasDeclined: false })} />
       {offer && (
         <JoinInsteadSheet
-          matches={offer.matches}
-          search={searchFor(offer.wanted)}
-          wantedGirlsOnly={offer.wanted.girlsOnly}
+          {...offer}
           onJoin={(rideId) => {
             setOffer(null);
-            navigation.navigate('RideDetail', { rideId, joinWith: offer.wanted.partySize });
+            navigation.navigate('RideDetail', {
+              rideId,
+              seats: offer.search.seats,
+              isInstead: true,
+            });
           }}
-          onCreate={() => save(offer.wanted)}
+          onCreate={() => {
+            setOffer(null);
+            submit({ hasDeclined: true });
+          }}
           onClose={() => setOffer(null)}
         />
       )}
-    </>
-  );
-});
-
-export function CreateRideScreen({ route }: ScreenProps<'CreateRide'>): ReactNode {
-  return (
-    <InnerScreen title="Create ride">
-      <Creator from={route.params?.from} />
     </InnerScreen>
   );
 }

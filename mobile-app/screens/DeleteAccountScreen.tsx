@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
+import { confirmsDeletion, DELETION_WORD } from '@seatfolk/core';
 import { useState, type ReactNode } from 'react';
 import { Button } from '../components/common/Button';
 import { Failure } from '../components/common/Callout';
@@ -8,23 +8,13 @@ import { ActionBar, Body, InnerScreen } from '../components/common/Screen';
 import { Text } from '../components/common/Text';
 import { TextField } from '../components/common/TextField';
 import { useSession } from '../context/SessionContext';
-import { useToast } from '../context/ToastContext';
 import { useIsOnline } from '../hooks/useIsOnline';
-
-const CONFIRMATION = 'DELETE';
+import { useSubmission } from '../hooks/useSubmission';
 
 export function DeleteAccountScreen(): ReactNode {
-  const { api, end } = useSession();
-  const toast = useToast();
   const isOnline = useIsOnline();
   const [typed, setTyped] = useState('');
-  const deletion = useMutation({
-    mutationFn: () => api.account.delete(),
-    onSuccess() {
-      end();
-      toast('Your account and data were deleted');
-    },
-  });
+  const deletion = useSubmission(useSession().deleteAccount);
 
   return (
     <InnerScreen title="Delete account">
@@ -47,7 +37,7 @@ export function DeleteAccountScreen(): ReactNode {
           />
         </RowCard>
         <TextField
-          label={`Type ${CONFIRMATION} to confirm`}
+          label={`Type ${DELETION_WORD} to confirm`}
           value={typed}
           onChangeText={setTyped}
           autoCapitalize="characters"
@@ -60,9 +50,9 @@ export function DeleteAccountScreen(): ReactNode {
         <Button
           label="Delete my account and data"
           kind="danger"
-          busy={deletion.isPending}
-          disabled={!isOnline || typed.trim().toUpperCase() !== CONFIRMATION}
-          onPress={deletion.mutate}
+          busy={deletion.isBusy}
+          disabled={!isOnline || !confirmsDeletion(typed)}
+          onPress={deletion.submit}
         />
       </ActionBar>
     </InnerScreen>

@@ -1,63 +1,53 @@
-import { planChanges, planLocks, type PlanField, type Ride } from '@seatfolk/core';
-import { useEffect, useState, type ReactNode } from 'react';
+import { PLAN_FIELDS, planChanges, planLocks, type Ride, type RidePlan } from '@seatfolk/core';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { Loaded } from '../components/common/Loaded';
 import { InnerScreen } from '../components/common/Screen';
 import { NotAvailable } from '../components/ride-detail/NotAvailable';
 import { RideForm } from '../components/ride-form/RideForm';
-import { useRideForm, type CheckedRide } from '../components/ride-form/useRideForm';
-import { useRideAction } from '../hooks/useRideAction';
+import { useRideForm } from '../components/ride-form/useRideForm';
+import { useSession } from '../context/SessionContext';
+import { useToast } from '../context/ToastContext';
+import { useChangesToSend } from '../hooks/useChangesToSend';
+import { useFormSubmission } from '../hooks/useFormSubmission';
 import { useRide } from '../hooks/useRides';
 import { useStack, type ScreenProps } from '../navigation/routes';
-import { showRefusal } from '../utils/formErrors';
-
-function valuesOf(ride: Ride): CheckedRide {
-  const { id, pickup, destination, departAt, carSize, needsDriver, girlsOnly, note } = ride;
-  return {
-    id,
-    pickup,
-    destination,
-    departAt,
-    carSize,
-    needsDriver,
-    girlsOnly,
-    note,
-    partySize: ride.members[0]?.partySize ?? 1,
-  };
-}
 
 function Editor({ ride }: { ride: Ride }): ReactNode {
   const navigation = useStack();
-  const [start] = useState(() => valuesOf(ride));
-  const form = useRideForm(start, ride);
+  const { rideChanges } = useSession();
+  const toast = useToast();
+  const form = useRideForm(ride, ride);
+  // A ride with no zone is shown in one, which is not the person's change.
+  const [start] = useState(() => ({ ...ride, timeZone: form.getValues('timeZone') }));
+  const changesToSend = useChangesToSend<RidePlan>();
   const locks = planLocks({ ...ride, memberCount: ride.members.length });
-  const saving = useRideAction(ride.id, {
-    done: 'Ride updated',
-    onDone: () => navigation.popTo('RideDetail', { rideId: ride.id }),
+
+  const { submit, isBusy } = useFormSubmission(form, async (wanted) => {
+    await rideChanges.act(ride.id, {
+      type: 'edit',
+      plan: changesToSend(wanted, planChanges(start, wanted)),
+    });
+    toast('Ride updated');
+    navigation.popTo('RideDetail', { rideId: ride.id });
   });
 
   // A field can lock while it is being edited. It goes back, or the form could never be saved.
-  useEffect(() => {
-    const edited = Object.keys(planChanges(start, form.getValues() as CheckedRide)) as PlanField[];
-    for (const field of edited.filter((name) => locks[name])) {
-      form.setValue(field, start[field], { shouldDirty: true });
+  const undoLockedEdits = useEffectEvent(() => {
+    for (const field of PLAN_FIELDS.filter(
+      (name) => locks[name] && form.getFieldState(name).isDirty,
+    )) {
+      form.setValue(field, form.formState.defaultValues?.[field] as never, {
+        shouldDirty: true,
+        shouldValidate: true,
+      });
       form.setError('root', { message: `${locks[field]} That change was undone.` });
     }
+    form.clearErrors(PLAN_FIELDS.filter((name) => locks[name]));
   });
+  const lockedFields = Object.keys(locks).join();
+  useEffect(() => undoLockedEdits(), [lockedFields]);
 
-  return (
-    <RideForm
-      form={form}
-      editing={ride}
-      locks={locks}
-      busy={saving.isPending}
-      onSubmit={(wanted) =>
-        saving.mutate(
-          { type: 'edit', plan: planChanges(start, wanted) },
-          { onError: (error) => showRefusal(form, error) },
-        )
-      }
-    />
-  );
+  return <RideForm form={form} editing={ride} locks={locks} busy={isBusy} onSubmit={submit} />;
 }
 
 export function EditRideScreen({ route }: ScreenProps<'EditRide'>): ReactNode {

@@ -3,28 +3,29 @@ import { codeRequestSchema } from '@seatfolk/core';
 import type { ReactNode } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { Button } from '../components/common/Button';
-import { Failure } from '../components/common/Callout';
-import { ActionBar, Body, InnerScreen } from '../components/common/Screen';
+import { FormBar, FormBody } from '../components/common/Form';
+import { InnerScreen } from '../components/common/Screen';
 import { Text } from '../components/common/Text';
 import { FormTextField } from '../components/common/TextField';
+import { useDevice } from '../context/DeviceContext';
 import { useEntrance } from '../context/SessionContext';
+import { useFormSubmission } from '../hooks/useFormSubmission';
 import type { ScreenProps } from '../navigation/routes';
-import { showRefusal } from '../utils/formErrors';
+import { requesterOf } from '../services/personalStorage';
 
 export function EmailScreen({ navigation }: ScreenProps<'Email'>): ReactNode {
   const { auth } = useEntrance();
   const form = useForm({ resolver: yupResolver(codeRequestSchema), defaultValues: { email: '' } });
-  const send = form.handleSubmit(({ email }) =>
-    auth.requestCode(email).then(
-      () => navigation.navigate('Code', { email }),
-      (error: unknown) => showRefusal(form, error),
-    ),
-  );
+  const device = useDevice();
+  const { submit, isBusy } = useFormSubmission(form, async ({ email }, wantsCode: boolean) => {
+    if (wantsCode) await auth.requestCode({ email, requester: await requesterOf(device) });
+    navigation.navigate('Code', { email, wasJustSent: wantsCode });
+  });
 
   return (
     <InnerScreen title="Sign in">
       <FormProvider {...form}>
-        <Body>
+        <FormBody>
           <Text role="heading" variant="title">
             What’s your email?
           </Text>
@@ -40,13 +41,13 @@ export function EmailScreen({ navigation }: ScreenProps<'Email'>): ReactNode {
             autoCapitalize="none"
             autoCorrect={false}
             enterKeyHint="send"
-            onSubmitEditing={() => send()}
+            onSubmitEditing={() => submit(true)}
           />
-          <Failure error={form.formState.errors.root?.message} />
-        </Body>
-        <ActionBar>
-          <Button label="Send code" busy={form.formState.isSubmitting} onPress={send} />
-        </ActionBar>
+          <Button kind="quiet" label="I already have a code" onPress={() => submit(false)} />
+        </FormBody>
+        <FormBar>
+          <Button label="Send code" busy={isBusy} onPress={() => submit(true)} />
+        </FormBar>
       </FormProvider>
     </InnerScreen>
   );

@@ -4,9 +4,9 @@ import { TabScreen } from '../components/common/Screen';
 import { Segments } from '../components/common/Segments';
 import { DriverBoard } from '../components/find/DriverBoard';
 import { RideFinder } from '../components/find/RideFinder';
+import { Bell } from '../components/updates/Bell';
 import { useActor } from '../context/SessionContext';
 import { useNow } from '../hooks/useNow';
-import { useCommitments } from '../hooks/useRides';
 import type { FindMode, TabRoutes } from '../navigation/routes';
 
 const MODES: Record<FindMode, string> = { drive: 'Drive', ride: 'Ride' };
@@ -22,12 +22,11 @@ export function FindScreen({
   route,
 }: BottomTabScreenProps<TabRoutes, 'Find'>): ReactNode {
   const isDriver = useActor().profile.role === 'driver';
-  // Loaded from the start, so that one's own rides are there when the network goes.
-  useCommitments();
   const mode = isDriver ? (route.params?.mode ?? 'drive') : 'ride';
   return (
     <TabScreen
       overline={greetingAt(useNow(60_000))}
+      actions={<Bell />}
       title={mode === 'drive' ? 'Driver Board' : 'Where to?'}
     >
       {isDriver && (
@@ -37,7 +36,7 @@ export function FindScreen({
           onChange={(chosen) => navigation.setParams({ mode: chosen })}
         />
       )}
-      {mode === 'drive' ? <DriverBoard /> : <RideFinder />}
+      {mode === 'drive' ? <DriverBoard /> : <RideFinder searchedAt={route.params?.searchedAt} />}
     </TabScreen>
   );
 }

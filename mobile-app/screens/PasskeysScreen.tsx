@@ -1,11 +1,10 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
-import { format } from 'date-fns/format';
+import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { Button } from '../components/common/Button';
+import { Failure } from '../components/common/Callout';
 import { Confirm } from '../components/common/Confirm';
 import { IconButton } from '../components/common/IconButton';
 import { Loaded } from '../components/common/Loaded';
-import { Failure } from '../components/common/Callout';
 import { InfoRow, RowCard } from '../components/common/Rows';
 import { ActionBar, Body, InnerScreen } from '../components/common/Screen';
 import { StateMessage } from '../components/common/StateMessage';
@@ -14,18 +13,19 @@ import { useDevice } from '../context/DeviceContext';
 import { useSession } from '../context/SessionContext';
 import { useToast } from '../context/ToastContext';
 import { useAddPasskey } from '../hooks/useAddPasskey';
+import { useNow } from '../hooks/useNow';
+import { useSubmission } from '../hooks/useSubmission';
 import { keys } from '../services/cache/keys';
+import { refetch } from '../services/cache/refetching';
+import { tripTimeOf } from '../utils/tripTime';
 
 function ConfirmRemoval({ passkeyId, onClose }: { passkeyId: string; onClose(): void }): ReactNode {
   const { api, queryClient } = useSession();
   const toast = useToast();
-  const removal = useMutation({
-    mutationFn: () => api.account.removePasskey(passkeyId),
-    async onSuccess() {
-      await queryClient.invalidateQueries({ queryKey: keys.passkeys });
-      toast('Passkey removed');
-      onClose();
-    },
+  const removal = useSubmission(async () => {
+    await api.account.removePasskey(passkeyId).finally(() => refetch(queryClient, keys.passkeys));
+    toast('Passkey removed');
+    onClose();
   });
   return (
     <Confirm
@@ -34,9 +34,9 @@ function ConfirmRemoval({ passkeyId, onClose }: { passkeyId: string; onClose(): 
       yes="Remove"
       no="Keep"
       kind="danger"
-      busy={removal.isPending}
+      busy={removal.isBusy}
       error={removal.error}
-      onYes={removal.mutate}
+      onYes={removal.submit}
       onClose={onClose}
     />
   );
@@ -46,6 +46,7 @@ export function PasskeysScreen(): ReactNode {
   const isSupported = useDevice().passkeys !== null;
   const { api } = useSession();
   const query = useQuery({ queryKey: keys.passkeys, queryFn: api.account.passkeys });
+  const now = useNow();
   const adding = useAddPasskey();
   const [removingId, setRemovingId] = useState<string | null>(null);
 
@@ -73,7 +74,7 @@ export function PasskeysScreen(): ReactNode {
                       icon="key-variant"
                       tone="green"
                       title={`Passkey ${position + 1}`}
-                      detail={`Added ${format(createdAt, 'EEE, d MMM yyyy')}`}
+                      detail={`Added: ${tripTimeOf(createdAt, null, now, false).day}`}
                     >
                       <IconButton
                         icon="trash-can-outline"
@@ -89,7 +90,7 @@ export function PasskeysScreen(): ReactNode {
             {isSupported && (
               <ActionBar>
                 <Failure error={adding.error} />
-                <Button label="Add a passkey" busy={adding.isPending} onPress={adding.mutate} />
+                <Button label="Add a passkey" busy={adding.isBusy} onPress={adding.submit} />
               </ActionBar>
             )}
           </>

@@ -4,12 +4,12 @@ import { Avatar } from '../components/common/Avatar';
 import { Hint } from '../components/common/Field';
 import { ActionRow, RowCard } from '../components/common/Rows';
 import { Body, TabScreen } from '../components/common/Screen';
+import { SiteLinks } from '../components/common/SiteLinks';
 import { TagRow, type Tag } from '../components/common/Tag';
 import { Text } from '../components/common/Text';
 import { NotificationRows } from '../components/profile/NotificationRows';
-import { useAccount, useActor } from '../context/SessionContext';
+import { useAccount, useActor, useSession } from '../context/SessionContext';
 import { layout } from '../design-system/layout';
-import { useSignOut } from '../hooks/useSignOut';
 import { useStack } from '../navigation/routes';
 
 function IdentityCard(): ReactNode {
@@ -40,7 +40,7 @@ function IdentityCard(): ReactNode {
 
 export function ProfileScreen(): ReactNode {
   const { navigate } = useStack();
-  const signOut = useSignOut();
+  const { signOut } = useSession();
   return (
     <TabScreen title="Profile">
       <Body>
@@ -51,6 +51,20 @@ export function ProfileScreen(): ReactNode {
             icon="account-edit-outline"
             title="Edit profile"
             onPress={() => navigate('EditProfile')}
+          />
+          <ActionRow
+            leadsOn
+            icon="bell-ring-outline"
+            tone="yellow"
+            title="Ride alerts"
+            onPress={() => navigate('Alerts')}
+          />
+          <ActionRow
+            leadsOn
+            icon="cancel"
+            tone="textSoft"
+            title="Blocked people"
+            onPress={() => navigate('Blocked')}
           />
           <ActionRow
             leadsOn
@@ -77,6 +91,7 @@ export function ProfileScreen(): ReactNode {
             onPress={() => navigate('DeleteAccount')}
           />
         </RowCard>
+        <SiteLinks />
       </Body>
     </TabScreen>
   );

@@ -1,25 +1,17 @@
-import type { User } from '@seatfolk/core';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Button } from '../components/common/Button';
 import { LargeTitle, ScreenFrame } from '../components/common/Screen';
 import { PasskeyOffer } from '../components/profile/PasskeyOffer';
 import { ProfileForm } from '../components/profile/ProfileForm';
-import { useDevice } from '../context/DeviceContext';
-import { useAccount } from '../context/SessionContext';
-import { useSignOut } from '../hooks/useSignOut';
+import { useAccount, useSession } from '../context/SessionContext';
 
-export function ProfileSetupScreen(): ReactNode {
-  const { passkeys } = useDevice();
-  const { setUser } = useAccount();
-  const signOut = useSignOut();
-  // Home opens once the account has a profile, so the saved one waits here during the offer.
-  const [saved, setSaved] = useState<User | null>(null);
-
-  if (saved) return <PasskeyOffer onFinished={() => setUser(saved)} />;
+export function ProfileSetupScreen({ onFinished }: { onFinished(): void }): ReactNode {
+  const { signOut } = useSession();
+  if (useAccount().user.profile) return <PasskeyOffer onFinished={onFinished} />;
   return (
     <ScreenFrame>
       <LargeTitle title="Set up your profile" />
-      <ProfileForm submitLabel="Save and continue" onSaved={passkeys ? setSaved : setUser}>
+      <ProfileForm submitLabel="Save and continue">
         <Button kind="quiet" label="Use another account" onPress={signOut} />
       </ProfileForm>
     </ScreenFrame>

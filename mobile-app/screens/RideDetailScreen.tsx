@@ -1,88 +1,101 @@
-import { isWaiting, whyNot, type Ride } from '@seatfolk/core';
+import { holdsSeat, isAboard, wantsCompany, whyNot, type Ride } from '@seatfolk/core';
 import { useState, type ReactNode } from 'react';
 import { IconButton } from '../components/common/IconButton';
 import { Loaded } from '../components/common/Loaded';
 import { Body, InnerScreen } from '../components/common/Screen';
-import { ConfirmAction } from '../components/ride-detail/ConfirmAction';
-import { isAboutSeats, type Intent } from '../components/ride-detail/intents';
+import { SheetSeries } from '../components/common/Sheet';
+import type { Intent } from '../components/ride-detail/intents';
+import { IntentSheet } from '../components/ride-detail/IntentSheet';
+import { MemberRows } from '../components/ride-detail/MemberRows';
 import { NotAvailable } from '../components/ride-detail/NotAvailable';
+import { OtherRides } from '../components/ride-detail/OtherRides';
 import { Overview } from '../components/ride-detail/Overview';
 import { People } from '../components/ride-detail/People';
 import { RideButtons } from '../components/ride-detail/RideButtons';
-import { SeatSheet } from '../components/ride-detail/SeatSheet';
-import { useJoiningInstead } from '../components/ride-detail/useJoiningInstead';
-import { useDevice } from '../context/DeviceContext';
+import { SeatCard } from '../components/ride-detail/SeatCard';
+import { useHasArrived } from '../components/ride-detail/useHasArrived';
+import { useSharing } from '../components/ride-detail/useSharing';
 import { useActor } from '../context/SessionContext';
-import { useToast } from '../context/ToastContext';
 import { useNow } from '../hooks/useNow';
 import { useRide } from '../hooks/useRides';
+import { useMarkingLossRead } from '../hooks/useUpdates';
 import { useStack, type ScreenProps } from '../navigation/routes';
-import { rideLink } from '../utils/rideLinks';
 
-function HeaderActions({ ride }: { ride: Ride }): ReactNode {
+function HeaderAction({ ride }: { ride: Ride }): ReactNode {
   const navigation = useStack();
-  const { links } = useDevice();
-  const toast = useToast();
+  const { hasSeatsToOffer, invite } = useSharing(ride);
   const mayEdit = whyNot('edit', ride, useActor().profile, useNow()) === null;
-
-  function share(): void {
-    links.share(rideLink(links.origin, ride.id)).then(
-      (outcome) => outcome === 'copied' && toast('Ride link copied'),
-      () => toast('The link could not be shared'),
+  if (mayEdit)
+    return (
+      <IconButton
+        icon="pencil-outline"
+        label="Edit ride"
+        onPress={() => navigation.navigate('EditRide', { rideId: ride.id })}
+      />
     );
-  }
-
   return (
-    <>
-      {mayEdit && (
-        <IconButton
-          icon="pencil-outline"
-          label="Edit ride"
-          onPress={() => navigation.navigate('EditRide', { rideId: ride.id })}
-        />
-      )}
-      {isWaiting(ride.status) && (
-        <IconButton icon="share-variant-outline" label="Share ride" onPress={share} />
-      )}
-    </>
+    hasSeatsToOffer && (
+      <IconButton icon="share-variant-outline" label="Invite people" onPress={invite} />
+    )
   );
 }
 
-function Detail({ ride, joinWith }: { ride: Ride; joinWith?: number }): ReactNode {
+interface DetailProps {
+  ride: Ride;
+  seats?: number;
+  onChoose(intent: Intent): void;
+}
+
+function Detail({ ride, seats, onChoose }: DetailProps): ReactNode {
   const now = useNow();
-  const mayRemove = whyNot('remove', ride, useActor().profile, now) === null;
-  const [intent, setIntent] = useState<Intent | null>(null);
-  const close = (): void => setIntent(null);
-
-  useJoiningInstead(ride, joinWith, setIntent);
-
+  const isAlone = ride.viewer === 'creator' && wantsCompany(ride, ride.members.length, now);
+  // Those on the ride look for each other and the car first, and everyone else for a seat.
+  const peopleFirst = isAboard(ride.viewer) && !isAlone;
+  const people = <People ride={ride} onMeet={(person) => onChoose({ type: 'meet', ...person })} />;
   return (
     <>
       <Body>
-        <Overview ride={ride} />
-        <People ride={ride} onRemove={mayRemove ? setIntent : undefined} />
+        <Overview ride={ride} seats={seats} />
+        {isAlone && <OtherRides ride={ride} />}
+        {peopleFirst && people}
+        <SeatCard ride={ride} onChangeSeats={() => onChoose({ type: 'party' })} />
+        {!peopleFirst && !(isAlone && ride.leavers.length === 0) && people}
+        {holdsSeat(ride.viewer) && <MemberRows ride={ride} />}
       </Body>
-      <RideButtons ride={ride} now={now} onChoose={setIntent} />
-      {intent &&
-        (isAboutSeats(intent) ? (
-          <SeatSheet ride={ride} intent={intent} onClose={close} />
-        ) : (
-          <ConfirmAction rideId={ride.id} intent={intent} onClose={close} />
-        ))}
+      <RideButtons ride={ride} seats={seats} onChoose={onChoose} />
     </>
   );
 }
 
 export function RideDetailScreen({ route }: ScreenProps<'RideDetail'>): ReactNode {
-  const { rideId, joinWith } = route.params;
+  const { rideId, seats, isInstead } = route.params;
   const query = useRide(rideId);
+  const ride = query.data;
+  const { profile } = useActor();
+  const hasArrived = useHasArrived();
+  const [intent, setIntent] = useState<Intent | null>(isInstead ? { type: 'join', seats } : null);
+  const close = (): void => setIntent(null);
+  useMarkingLossRead(rideId);
+
+  const [wasShown, setWasShown] = useState(Boolean(ride));
+  if (ride && !wasShown) setWasShown(true);
+
   return (
-    <InnerScreen title="Ride" actions={query.data && <HeaderActions ride={query.data} />}>
+    <InnerScreen title="Ride" actions={ride && <HeaderAction ride={ride} />}>
       <Loaded query={query}>
-        {(ride) =>
-          ride ? <Detail key={ride.id} ride={ride} joinWith={joinWith} /> : <NotAvailable />
+        {(loaded) =>
+          loaded ? (
+            <Detail ride={loaded} seats={seats} onChoose={setIntent} />
+          ) : (
+            <NotAvailable wasOnOffer={wasShown && profile.role === 'driver'} />
+          )
         }
       </Loaded>
+      {ride && intent && (hasArrived || !isInstead) && (
+        <SheetSeries title="This ride" onClose={close}>
+          <IntentSheet ride={ride} intent={intent} onChoose={setIntent} onClose={close} />
+        </SheetSeries>
+      )}
     </InnerScreen>
   );
 }

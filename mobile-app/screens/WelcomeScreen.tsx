@@ -1,32 +1,26 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Mark } from '../components/common/Mark';
 import { Button } from '../components/common/Button';
 import { Failure } from '../components/common/Callout';
+import { Mark } from '../components/common/Mark';
 import { Body, ScreenFrame } from '../components/common/Screen';
+import { SiteLinks } from '../components/common/SiteLinks';
 import { Text } from '../components/common/Text';
 import { useDevice } from '../context/DeviceContext';
 import { useEntrance } from '../context/SessionContext';
 import { layout } from '../design-system/layout';
 import { space } from '../design-system/tokens';
 import type { Passkeys } from '../device/types';
+import { useSubmission } from '../hooks/useSubmission';
 import type { ScreenProps } from '../navigation/routes';
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode {
   const { passkeys } = useDevice();
   const { auth, enter } = useEntrance();
-  const [attempt, setAttempt] = useState<{ busy?: boolean; error?: unknown }>({});
-
-  async function signInWith(available: Passkeys): Promise<void> {
-    setAttempt({ busy: true });
-    try {
-      const signIn = await auth.signInWithPasskey(available);
-      if (signIn) await enter(signIn);
-      setAttempt({});
-    } catch (error) {
-      setAttempt({ error });
-    }
-  }
+  const { submit, isBusy, error } = useSubmission(async (available: Passkeys) => {
+    const signIn = await auth.signInWithPasskey(available);
+    if (signIn) await enter(signIn);
+  });
 
   return (
     <ScreenFrame>
@@ -40,7 +34,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode
             Share a cab with people going your way.{'\n'}Pay less, and take a car off the road.
           </Text>
         </View>
-        <Failure error={attempt.error} />
+        <Failure error={error} />
         <Button
           label="Continue with email"
           icon="email-outline"
@@ -51,10 +45,11 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode
             label="Sign in with a passkey"
             icon="fingerprint"
             kind="secondary"
-            busy={attempt.busy}
-            onPress={() => signInWith(passkeys)}
+            busy={isBusy}
+            onPress={() => submit(passkeys)}
           />
         )}
+        <SiteLinks />
       </Body>
     </ScreenFrame>
   );

@@ -9,6 +9,8 @@ export const STORAGE_KEYS = {
   cache: 'seatfolk.cache',
   recentPlaces: 'seatfolk.recentPlaces',
   lastSearch: 'seatfolk.lastSearch',
+  askedToNotify: 'seatfolk.askedToNotify',
+  requester: 'seatfolk.requester',
 } as const;
 
 export async function readJson<T>(storage: KeyValueStore, key: string): Promise<T | null> {
@@ -20,7 +22,14 @@ export async function loadSignIn({ secureStore, storage }: Device): Promise<Sign
     secureStore.getItem(TOKEN_KEY),
     readJson<User>(storage, STORAGE_KEYS.user),
   ]);
-  return token && user ? { token, user } : null;
+  return token && user?.id ? { token, user } : null;
+}
+
+/** The random value that ties a sign-in code to this phone, even if the app is closed meanwhile. */
+export async function requesterOf({ storage, newUuid }: Device): Promise<string> {
+  const requester = (await storage.getItem(STORAGE_KEYS.requester)) ?? newUuid();
+  await storage.setItem(STORAGE_KEYS.requester, requester);
+  return requester;
 }
 
 async function wipe({ secureStore, storage }: Device): Promise<void> {

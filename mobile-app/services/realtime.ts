@@ -4,17 +4,25 @@ import {
   type ClientEvents,
   type Notice,
   type ServerEvents,
+  type User,
 } from '@seatfolk/core';
+import type { QueryClient } from '@tanstack/react-query';
 import { io, type Socket } from 'socket.io-client';
 import { keys } from './cache/keys';
+import { refetch } from './cache/refetching';
 import type { RideCache } from './cache/rideCache';
+import { addNotice } from './cache/updatesCache';
+import { createRefreshQueue } from './refreshQueue';
 
-const GATHER_MS = 250;
+const OWN_RIDES = { jitterMs: 0, pauseMs: 500 };
+// Thousands may be watching one ride.
+const OTHER_RIDES = { jitterMs: 2000, pauseMs: 1000 };
 const RETRY_MS = 3000;
 
 interface RealtimeOptions {
   apiUrl: string;
   token: string;
+  queryClient: QueryClient;
   rideCache: RideCache;
   onUnauthenticated(): void;
   onDoubt(): void;
@@ -26,41 +34,12 @@ export interface Realtime {
   start(onNotice: (notice: Notice) => void): () => void;
   /** Skips the wait before the next attempt to reconnect. */
   reconnectNow(): void;
-  /** Follows these rides until the returned function is called. */
+  /** Follows other people's rides until the returned function is called. */
   watch(rideIds: string[]): () => void;
 }
 
-/** Refetches a changed ride at once, and a burst of changes together. */
-function createRefresher(
-  rideCache: RideCache,
-  isConnected: () => boolean,
-): (rideId: string) => void {
-  const changed = new Set<string>();
-  let isBusy = false;
-
-  async function refreshChanged(): Promise<void> {
-    const rideIds = [...changed];
-    changed.clear();
-    // Reconnecting refetches everything, so nothing need be kept for it.
-    isBusy = rideIds.length > 0 && isConnected();
-    if (!isBusy) return;
-    try {
-      rideCache.relist(await Promise.all(rideIds.map(rideCache.refresh)));
-      setTimeout(refreshChanged, GATHER_MS);
-    } catch {
-      for (const rideId of rideIds) changed.add(rideId);
-      setTimeout(refreshChanged, RETRY_MS);
-    }
-  }
-
-  return (rideId) => {
-    changed.add(rideId);
-    if (!isBusy) void refreshChanged();
-  };
-}
-
 export function createRealtime(options: RealtimeOptions): Realtime {
-  const { rideCache } = options;
+  const { rideCache, queryClient } = options;
   const socket: Socket<ServerEvents, ClientEvents> = io(options.apiUrl, {
     path: SOCKET_PATH,
     transports: ['websocket'],
@@ -75,29 +54,48 @@ export function createRealtime(options: RealtimeOptions): Realtime {
   let retry: ReturnType<typeof setTimeout> | undefined;
   let watchTimer: ReturnType<typeof setTimeout> | undefined;
 
-  function sendWatchList(then?: () => void): void {
-    // The screen that opened last comes first, in case there are too many.
-    const wanted = [...new Set([...watchLists].reverse().flat())].slice(0, LIMITS.watchedRides);
+  // Reconnecting refetches everything, so nothing need be kept for it.
+  const refresh = async (rideId: string): Promise<unknown> =>
+    socket.connected && rideCache.refresh(rideId);
+  const otherRides = createRefreshQueue(refresh, OTHER_RIDES);
+  const ownRides = createRefreshQueue((rideId) => {
+    // With notifications off, no event brings the notice.
+    if (queryClient.getQueryData<User>(keys.user)?.profile?.pushEnabled === false)
+      refetch(queryClient, keys.updates);
+    return refresh(rideId);
+  }, OWN_RIDES);
+
+  function sendWatchList(catchUp: (addedIds: string[]) => void): void {
+    const wanted = [...new Set([...watchLists].flat())].slice(0, LIMITS.watchedRides);
+    otherRides.keepOnly(wanted);
     socket.emit('watch', wanted, (reply) => {
       const before = watching;
       if ('watching' in reply) watching = reply.watching;
-      if (then) return then();
       // A change between a ride's fetch and this acknowledgement sent us no event.
-      const added = watching.filter((rideId) => !before.includes(rideId));
-      const stale = added.length > 0 ? [keys.otherPeoplesLists, ...added.map(keys.ride)] : [];
-      stale.forEach(rideCache.refetch);
+      catchUp(wanted.filter((rideId) => !before.includes(rideId)));
     });
   }
 
   function sendWatchListSoon(): void {
     clearTimeout(watchTimer);
-    watchTimer = setTimeout(() => socket.connected && sendWatchList(), 0);
+    watchTimer = setTimeout(() => socket.connected && sendWatchList(rideCache.refetchHolders), 0);
   }
 
-  const refresh = createRefresher(rideCache, () => socket.connected);
   // Every change emits this event, so the four that name its kind need no handlers.
-  socket.on('ride.updated', ({ rideId }) => refresh(rideId));
-  socket.on('connect', () => sendWatchList(() => rideCache.refetch(keys.rides)));
+  socket.on('ride.updated', ({ rideId }) =>
+    (watching.includes(rideId) ? otherRides : ownRides).add(rideId),
+  );
+  socket.on('watch.shortened', (left) => {
+    watching.filter((rideId) => !left.watching.includes(rideId)).forEach(otherRides.add);
+    watching = left.watching;
+  });
+  socket.on('notification', (notice) => {
+    addNotice(queryClient, notice);
+    if (notice.kind === 'ride_found') refetch(queryClient, keys.otherPeoplesLists);
+  });
+  socket.on('connect', () =>
+    sendWatchList(() => [keys.rides, keys.updates].forEach((key) => refetch(queryClient, key))),
+  );
   // Socket.IO retries a lost connection by itself, but not one that the server ended or refused.
   socket.on('disconnect', (reason) => {
     if (reason === 'io server disconnect') socket.connect();
@@ -105,7 +103,8 @@ export function createRealtime(options: RealtimeOptions): Realtime {
   });
   socket.on('connect_error', (error) => {
     if (error.message === 'unauthenticated') options.onUnauthenticated();
-    else if (!socket.active) retry = setTimeout(() => socket.connect(), RETRY_MS);
+    else if (!socket.active)
+      retry = setTimeout(() => socket.connect(), RETRY_MS * (1 + Math.random()));
   });
 
   return {

@@ -1,7 +1,8 @@
-import { isoAt, MINUTE, TIMING } from '@seatfolk/core';
-import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
+import { DAY, isoAt, MINUTE, momentOf, TIMING, wallTimeOf } from '@seatfolk/core';
 
 export const MINUTE_STEP = 5;
+
+export const startOfDay = (wallTime: number): number => Math.floor(wallTime / DAY) * DAY;
 
 /** About half an hour ahead, on a time that the picker offers. */
 export function defaultDeparture(now: number): string {
@@ -9,11 +10,22 @@ export function defaultDeparture(now: number): string {
   return isoAt(Math.ceil((now + 30 * MINUTE) / step) * step);
 }
 
-export function bookableDays(now: number): Date[] {
-  return eachDayOfInterval({ start: now, end: now + TIMING.longestNotice });
+/** The wall time at which each day starts, from today. */
+export function bookableDays(timeZone: string, now: number): number[] {
+  const today = startOfDay(wallTimeOf(now, timeZone));
+  const last = startOfDay(wallTimeOf(now + TIMING.longestNotice, timeZone));
+  return Array.from({ length: (last - today) / DAY + 1 }, (_, days) => today + days * DAY);
 }
 
-/** The given time of day on `day`, in the device's zone. */
-export function atLocalTime(day: Date, hours: number, minutes: number): string {
-  return new Date(day.getFullYear(), day.getMonth(), day.getDate(), hours, minutes).toISOString();
+/** The same reading of the clock, in another zone. */
+export function rezoned(time: string, from: string, to: string, now: number): string {
+  return from === to ? time : isoAt(momentOf(wallTimeOf(Date.parse(time), from), to, now));
+}
+
+/** `wallTime`, or that time of day on the first later day on which it is after `earliest`. */
+export function firstAfter(earliest: number, wallTime: number, timeZone: string): string {
+  const daysBehind = (startOfDay(wallTimeOf(earliest, timeZone)) - startOfDay(wallTime)) / DAY;
+  const onDay = (days: number): number => momentOf(wallTime + days * DAY, timeZone, earliest);
+  const days = Math.max(0, daysBehind);
+  return isoAt(onDay(days) > earliest ? onDay(days) : onDay(days + 1));
 }

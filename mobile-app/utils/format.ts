@@ -1,29 +1,5 @@
-import { addDays } from 'date-fns/addDays';
-import { format } from 'date-fns/format';
-import { isSameDay } from 'date-fns/isSameDay';
-
-type Time = string | number | Date;
-
-export function plural(count: number, noun: string): string {
-  return `${count} ${noun}${count === 1 ? '' : 's'}`;
-}
-
-export function formatClock(time: Time, uses24HourClock: boolean): string {
-  return format(time, uses24HourClock ? 'HH:mm' : 'h:mm a');
-}
-
-export function formatWeekday(time: Time): string {
-  return format(time, 'EEE');
-}
-
-export function formatDate(time: Time): string {
-  return format(time, 'EEE, d MMM');
-}
-
-export function formatDay(time: Time, now: number): string {
-  if (isSameDay(time, now)) return 'Today';
-  return isSameDay(time, addDays(now, 1)) ? 'Tomorrow' : formatDate(time);
-}
+import { HOUR, MINUTE, visibleOnly } from '@seatfolk/core';
+import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
 export function formatDistance(meters: number): string {
   const rounded = Math.round(meters / 10) * 10;
@@ -31,11 +7,24 @@ export function formatDistance(meters: number): string {
   return `${Number((meters / 1000).toFixed(meters < 10_000 ? 1 : 0))} km`;
 }
 
-/** The first letters of the first and last words. */
+/** Such as `1 h 35 min`. */
+export function formatSpan(ms: number): string {
+  const whole = Math.round(ms / MINUTE) * MINUTE;
+  const [hours, minutes] = [Math.floor(whole / HOUR), (whole % HOUR) / MINUTE];
+  return [hours > 0 && `${hours} h`, (minutes > 0 || hours === 0) && `${minutes} min`]
+    .filter(Boolean)
+    .join(' ');
+}
+
+const isVisible = (text: string): boolean => visibleOnly(text) !== '';
+const wordsOf = (name: string): string[] => name.split(/\s+/).filter(isVisible);
+
+export function firstNameOf(name: string): string {
+  return wordsOf(name)[0] ?? '';
+}
+
+/** The first whole characters of the first and last words. */
 export function initialsOf(name: string): string {
-  const letters = name
-    .trim()
-    .split(/\s+/)
-    .map((word) => Array.from(word)[0] ?? '');
+  const letters = wordsOf(name).map((word) => [...splitGraphemes(word)].find(isVisible));
   return (letters.length > 1 ? [letters[0], letters.pop()] : letters).join('').toUpperCase();
 }

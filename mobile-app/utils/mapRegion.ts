@@ -1,5 +1,5 @@
-import type { Point } from '@seatfolk/core';
-import type { MapRegion } from '../device/types';
+import { boxAround, type Point } from '@seatfolk/core';
+import type { MapRegion, Position } from '../device/types';
 import { countryView } from '../services/places/countries';
 
 const SMALLEST_SPAN = 0.01;
@@ -30,6 +30,18 @@ export function regionAround(candidates: (Point | null)[], country: string | nul
     latSpan: span(lats),
     lonSpan: span(lons),
   };
+}
+
+/** Close enough to move the pin to a gate, yet showing all of where the phone may be. */
+export function regionOfPosition(position: Position): MapRegion {
+  const { south, north, west, east } = boxAround(position, position.accuracyMeters);
+  return regionAround(
+    [
+      { lat: south, lon: west },
+      { lat: north, lon: east },
+    ],
+    null,
+  );
 }
 
 export function wrapLongitude(degrees: number): number {

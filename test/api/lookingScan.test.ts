@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { HOUR, MINUTE } from '../fakes/clock';
 import { moved } from '../support/geo';
-import { ok, outcomeOf } from '../support/http';
+import { outcomeOf } from '../support/http';
 import { inTurn } from '../support/lists';
 import { onBothStores } from '../support/world';
 

@@ -1,7 +1,9 @@
 import { LOGINS } from '../../dev/logins';
 import { expect, test } from './support/fixtures';
+import { loseReplies, silenceSocket } from './support/network';
+import { inMinutes, tomorrowAt } from './support/trips';
 
-const { asha, meera, kabir } = LOGINS;
+const { asha, meera, kabir, imran } = LOGINS;
 
 test('a member changes their party size', async ({ open, api }) => {
   const rideId = await api.postRide(asha);
@@ -60,13 +62,45 @@ test('the creator removes a member and a leaver, and then cancels', async ({ ope
   const [creator, member] = await Promise.all([open(asha, { rideId }), open(kabir, { rideId })]);
   await member.sees('Asha Nair');
 
-  await creator.confirm('Remove Kabir Shah', 'Remove');
+  await creator.remove('Kabir Shah');
   await member.sees('The creator removed you from this ride.', '1/4 seats');
   await member.seesNo('Asha Nair');
-  await creator.confirm('Remove Meera Rao', 'Remove');
+  await creator.remove('Meera Rao');
   await creator.seesNo('Left this ride');
 
   await creator.confirm('Cancel ride');
   await member.sees('Cancelled');
   await expect(creator.control('Edit ride')).toHaveCount(0);
+});
+
+test('going back to the old time after a lost reply saves the old time', async ({ open, api }) => {
+  const rideId = await api.postRide(asha);
+  const phone = await open(asha, { rideId, prepare: silenceSocket });
+  await phone.tap('Edit ride');
+  await phone.pickTime('10:00 AM');
+  await loseReplies(phone.page, `**/rides/${rideId}`);
+  await phone.tap('Save changes');
+  await phone.sees(/^We could not confirm/);
+
+  await phone.page.unrouteAll({ behavior: 'wait' });
+  await phone.pickTime('9:00 AM');
+  await phone.tap('Save changes');
+  await phone.sees('Ride updated', '9:00 AM');
+  expect(await api.ridesCreatedBy(asha)).toMatchObject([{ departAt: tomorrowAt('09:00') }]);
+});
+
+test('after departure, leaving and withdrawing promise no way back', async ({
+  open,
+  api,
+  clock,
+}) => {
+  const rideId = await api.postRide(asha, { departAt: inMinutes(15) });
+  await api.join(kabir, rideId);
+  await api.act(imran, rideId, 'driver/accept');
+  clock.set(inMinutes(50));
+  const [member, driver] = await Promise.all([open(kabir, { rideId }), open(imran, { rideId })]);
+  await member.tap('Leave');
+  await member.sees(/you cannot join it again/);
+  await driver.tap('Withdraw');
+  await driver.sees(/too late for other drivers/);
 });

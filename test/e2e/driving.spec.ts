@@ -1,15 +1,21 @@
 import { LOGINS } from '../../dev/logins';
 import { expect, test, WIDE_WINDOW } from './support/fixtures';
+import { holdRequests } from './support/network';
 import { AIRPORT_RIDE, CAMPUS, inMinutes } from './support/trips';
 
 const { asha, meera, kabir, ravi, imran } = LOGINS;
 
 test('acceptance 7: a 7-seat driver accepts, members get a push, and the driver card appears', async ({
   open,
+  clock,
+  site,
   api,
 }) => {
   const rideId = await api.postRide(asha, { carSize: 7 });
   await api.join(kabir, rideId);
+  // Or the creator's push would wait, to go with whatever else follows that of the join.
+  await site.stack.runJobs();
+  clock.set(inMinutes(5));
   const [smallCar, driver, member] = await Promise.all([
     open(ravi),
     open(imran),
@@ -21,9 +27,9 @@ test('acceptance 7: a 7-seat driver accepts, members get a push, and the driver 
   await driver.tap('Accept as driver');
   await driver.sees(/^A driver holds one ride at a time/);
   await driver.tap('Accept ride');
-  await expect(driver.control(/^Pickup opens \w{3} 8:00 AM$/)).toBeDisabled();
+  await driver.sees('Pickup opens: Tomorrow, 8:00 AM');
 
-  await member.sees('Driver assigned', /Toyota Innova.*KA 00 AA 0007/s);
+  await member.sees('Driver assigned', 'KA 00 AA 0007', 'Toyota Innova · 7 seats');
   const pushes = member.control('Latest pushes', 'region');
   for (const { email } of [asha, kabir])
     await expect(pushes).toContainText(`To ${email} · Driver assigned`);
@@ -100,6 +106,9 @@ test('the Driver Board keeps to nearby pickups once it has a location', async ({
   await phone.sees('Need a driver within 50 km', CAMPUS.label);
   await phone.seesNo('Mysuru Palace');
 
+  await phone.toggle('Only within 50 km');
+  await phone.sees('Mysuru Palace', /^Pickup 1\d\d km away$/, '25 km trip');
+
   await phone.openTab('Ride');
   await phone.sees('Create or search a ride');
 });
@@ -118,4 +127,36 @@ test('History loads further pages as it scrolls', async ({ open, api }) => {
   await expect
     .poll(() => phone.page.mouse.wheel(0, 2000).then(() => phone.text('Gate 1').count()))
     .toBe(1);
+});
+
+test('a driver sees the fare, is warned of an overlap, and is told why he can hold only one', async ({
+  open,
+  api,
+}) => {
+  await api.join(imran, await api.postRide(kabir, { needsDriver: false }));
+  await api.postRide(asha, { fare: { amount: 1400, currency: 'INR' } });
+  await api.postRide(meera, { fare: { amount: 900, currency: 'INR' } });
+  const phone = await open(imran);
+  await phone.tap(/₹1,400/);
+  await phone.tap('Accept as driver');
+  await phone.sees('You have another ride within 1 hour');
+  await phone.tap('Accept ride');
+  await phone.tap('Back');
+  await phone.tap(/₹900/);
+  await phone.sees(/^You already hold a ride/);
+  await expect(phone.control('Accept as driver')).toBeDisabled();
+});
+
+test('a driver who loses the race for a girls-only ride reads that it has gone', async ({
+  open,
+  api,
+}) => {
+  const rideId = await api.postRide(asha, { girlsOnly: true });
+  const phone = await open(imran, { rideId });
+  const held = await holdRequests(phone.page, '**/accept');
+  await phone.tap('Accept as driver');
+  await phone.tap('Accept ride');
+  await api.act(ravi, rideId, 'driver/accept');
+  held.release();
+  await phone.sees('This ride is no longer available to accept.');
 });

@@ -27,7 +27,7 @@ test('offline, rides and Call stay and changes wait; back online, the app catche
   await expect(phone.control('Leave')).toBeEnabled();
 });
 
-for (const fault of ['refuses connections', 'never answers']) {
+for (const fault of ['refuses connections', 'never answers', 'is hidden by a sign-in page']) {
   test(`a cold start shows saved rides while the server ${fault}`, async ({ open, api, site }) => {
     const rideId = await api.postRide(asha);
     const phone = await open(asha);
@@ -36,10 +36,20 @@ for (const fault of ['refuses connections', 'never answers']) {
     const server = `${site.stack.url}/**`;
     await phone.page.routeWebSocket(/\/ws/, (socket) => socket.close());
     const held = fault === 'never answers' && (await holdRequests(phone.page, server));
-    if (!held) await phone.page.route(server, (route) => route.abort());
+    if (!held)
+      await phone.page.route(server, (route) =>
+        fault === 'refuses connections'
+          ? route.abort()
+          : route.fulfill({
+              contentType: 'text/html',
+              body: '<h1>Campus Wi-Fi</h1>',
+              headers: { 'access-control-allow-origin': '*' },
+            }),
+      );
     await phone.page.reload();
 
     await phone.sees('Offline');
+    expect(await phone.stored()).not.toContain('Wi-Fi');
     await expect(phone.control('Create ride')).toBeDisabled();
     await phone.openTab('My Rides');
     await phone.tap(AIRPORT_RIDE);
@@ -52,3 +62,18 @@ for (const fault of ['refuses connections', 'never answers']) {
     await phone.seesNo('Offline');
   });
 }
+
+test('Updates and History read offline without having been opened', async ({ open, api, site }) => {
+  const rideId = await api.postRide(asha);
+  await api.join(kabir, rideId);
+  await api.act(asha, rideId, 'cancel');
+  const phone = await open(kabir);
+  await expect.poll(() => phone.stored()).toContain('"status":"cancelled"');
+  await phone.page.route(`${site.stack.url}/**`, (route) => route.abort());
+  await phone.page.reload();
+  await phone.tap('Updates, 1 unread');
+  await phone.sees('Offline', 'Ride cancelled');
+  await phone.tap('Back');
+  await phone.openTab('History');
+  await phone.sees('Cancelled');
+});

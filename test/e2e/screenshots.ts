@@ -14,6 +14,8 @@ test('the README’s pictures', async ({ open, api }) => {
   const rideId = await api.postRide(asha, {
     carSize: 7,
     partySize: 2,
+    fare: { amount: 1800, currency: 'INR' },
+    note: 'Flight at 7. Two suitcases.',
     departAt: tomorrowAt('04:30'),
   });
   const pickup = { label: 'Malleshwaram', lat: 13.0035, lon: 77.5709, sourceId: 'malleshwaram' };

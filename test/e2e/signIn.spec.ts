@@ -14,7 +14,6 @@ async function signIn(phone: Phone, site, email: string) {
   await askForCode(phone, email);
   await phone.sees('Check your email');
   await phone.field('Code').fill(latestCode(site).replace(/.../, ' $& '));
-  await phone.tap('Sign in');
 }
 
 async function setUpProfile(phone: Phone) {
@@ -68,10 +67,8 @@ test('a wrong code is refused, and the right one then goes straight to Home', as
   await askForCode(phone, kabir.email);
   await phone.sees(/^Resend code in \d+ s$/);
   await phone.field('Code').fill(latestCode(site) === '000000' ? '000001' : '000000');
-  await phone.tap('Sign in');
-  await phone.sees('Code invalid or expired');
+  await phone.sees('Code invalid or expired', /To get a new one, tap Resend code/);
   await phone.field('Code').fill(latestCode(site));
-  await phone.tap('Sign in');
   await phone.sees('Where to?');
 });
 
@@ -155,4 +152,46 @@ test('the panel shows the mail, and signs each tab in as its own person', async 
   await expect(second.getByRole('heading', { name: 'Driver Board' })).toBeVisible();
   await first.page.reload();
   await first.sees('Where to?');
+});
+
+test('a code still works after the app was closed to read it', async ({ open, site }) => {
+  const phone = await open(null);
+  await askForCode(phone, 'new@example.com');
+  await phone.sees('Check your email');
+  await phone.page.reload();
+  await phone.tap('Continue with email');
+  await phone.field('Email').fill('new@example.com');
+  await phone.tap('I already have a code');
+  await phone.field('Code').fill(latestCode(site));
+  await phone.sees('Set up your profile');
+  expect(site.stack.mailbox.mail).toHaveLength(1);
+});
+
+test('the country code follows the time zone and can be changed, and the passkey offer outlasts a drop', async ({
+  open,
+  site,
+}) => {
+  const phone = await open(null, { locale: 'en-US' });
+  await signIn(phone, site, 'new@example.com');
+  await phone.field('Phone number').fill('74001 23456');
+  await phone.sees(/Will be saved as \+917400123456/);
+  for (const [shown, typed, country, saved] of [
+    ['IN +91', 'kingdom', 'United Kingdom (+44)', /as \+447400123456/],
+    ['GB +44', '+91', 'India (+91)', /as \+917400123456/],
+  ]) {
+    await phone.tap(shown);
+    await phone.field('Search countries').fill(typed);
+    await phone.tap(country);
+    await phone.sees(saved);
+  }
+
+  await setUpProfile(phone);
+  await phone.sees('Skip the code next time');
+  await phone.page.context().setOffline(true);
+  await phone.sees('Offline');
+  const reread = phone.page.waitForResponse('**/me');
+  await phone.page.context().setOffline(false);
+  await reread;
+  await phone.tap('Not now');
+  await phone.sees('Where to?');
 });

@@ -1,18 +1,18 @@
 // Each case runs on Hermes and on Node, and must give the same JSON on both. That VM has no Intl,
 // so time zones and money stay out.
 import {
+  alertSchema,
   applyAction,
   codeVerifySchema,
-  HOUR,
   fitOf,
-  readPhone,
+  HOUR,
   newRideSchema,
   openRide,
   parse,
   profileSchema,
   rankMatches,
+  readPhone,
   RefusalError,
-  searchSchema,
   viewOf,
   type Actor,
   type RideAction,
@@ -145,7 +145,7 @@ export const CASES: Record<string, () => unknown> = {
       time: '2030-01-15T04:20:00Z',
       seats: 2,
     };
-    const [query, ride] = [parse(searchSchema, form, CLOCK), viewOf(rideAfter([]), ravi, NOW)!];
+    const [query, ride] = [parse(alertSchema, form, CLOCK), viewOf(rideAfter([]), ravi, NOW)!];
     return [fitOf(ride, query, ravi.profile, NOW), rankMatches([ride], query)];
   },
 

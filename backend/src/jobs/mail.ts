@@ -1,10 +1,10 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { isWorthMailing, RefusalError } from '@seatfolk/core';
 import { MailError, SMTP_CONNECTIONS } from '../lib/mailer';
+import { repeat, type Job } from '../lib/repeat';
 import type { Parts } from '../parts';
 import { digestOf } from '../push/digest';
 import type { DueNotice, MailQueries } from '../store';
-import { repeat, type Job } from '../lib/repeat';
 
 const EVERY_MS = 1000;
 /** The other connections are kept for sign-in codes, which thus wait behind no notice. */

@@ -1,7 +1,7 @@
 import { isWaiting, noticeText } from '@seatfolk/core';
+import { repeat, type Job } from '../lib/repeat';
 import { announced } from '../services/announcer';
 import type { Context } from '../services/context';
-import { repeat, type Job } from '../lib/repeat';
 
 const EVERY_MS = 500;
 const OFFERS_AT_ONCE = 50;

@@ -1,8 +1,8 @@
 import { DAY, endIfOverdue, MINUTE, remind, TIMING } from '@seatfolk/core';
+import { repeat, together, type Job } from '../lib/repeat';
 import { announced } from '../services/announcer';
 import type { Context } from '../services/context';
 import type { Perishable } from '../store';
-import { repeat, together, type Job } from '../lib/repeat';
 
 const RIDES_AT_ONCE = 50;
 

@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import pg from 'pg';
 import { connectionTo } from '../database/pool';
-import { repeat, type Job } from '../lib/repeat';
 import type { Logger } from '../lib/logger';
+import { repeat, type Job } from '../lib/repeat';
 import type { ClusterLink, Message } from './messages';
 
 // A notification is not kept, so its commit need not wait for the disk.

@@ -4,19 +4,20 @@ import type { BlockQueries, BlockWrites } from '../store';
 
 /** An array of those who have blocked `person` or were blocked by them. It may be `ANY (…)`. */
 export function blockedEitherWay(person: string): string {
-  return `ARRAY(
-    SELECT blocked_id FROM blocks WHERE user_id = ${person}
-    UNION ALL SELECT user_id FROM blocks WHERE blocked_id = ${person}
-  )`;
+  return `ARRAY(SELECT other_id FROM blocks WHERE user_id = ${person})`;
 }
 
 const MADE_BY = sql<Person>(`
-  SELECT blocked_id AS "userId", (SELECT name FROM users WHERE id = blocked_id)
-  FROM blocks WHERE user_id = $userId ORDER BY name, blocked_id`);
-const ADD = sql(`
-  INSERT INTO blocks (user_id, blocked_id) SELECT $userId, id FROM users WHERE id = $blockedId FOR KEY SHARE
-  ON CONFLICT DO NOTHING`);
-const REMOVE = sql('DELETE FROM blocks WHERE user_id = $userId AND blocked_id = $blockedId');
+  SELECT other_id AS "userId", (SELECT name FROM users WHERE id = other_id)
+  FROM blocks WHERE user_id = $userId AND is_blocker ORDER BY name, other_id`);
+
+const BOTH_SIDES = '($userId, $blockedId, true), ($blockedId, $userId, false)';
+const ADD = sql(
+  `INSERT INTO blocks (user_id, other_id, is_blocker) VALUES ${BOTH_SIDES} ON CONFLICT DO NOTHING`,
+);
+const REMOVE = sql(`
+  DELETE FROM blocks
+  WHERE user_id IN ($userId, $blockedId) AND (user_id, other_id, is_blocker) IN (${BOTH_SIDES})`);
 
 export function blockQueries(run: Run): BlockQueries {
   return { madeBy: (userId) => run(MADE_BY, { userId }) };

@@ -6,11 +6,10 @@ import { RIDE_COLUMNS, RIDES_BY_ID, toRide, type RideRow } from './rideRows';
 
 export const LOWEST_ID = '00000000-0000-0000-0000-000000000000';
 
-/** Ids of the rides, not ended, on which `$userId` has a membership in one of these states. */
-export function liveMemberships(states: string): string {
-  return `SELECT ride_id FROM memberships WHERE user_id = $userId AND state IN (${states}) AND ride_ended_at IS NULL`;
-}
-
+export const MEMBERSHIPS =
+  'SELECT ride_id FROM memberships WHERE uuid_send(user_id) = uuid_send($userId)';
+export const LIVE_MEMBERSHIPS = `${MEMBERSHIPS} AND ride_ended_at IS NULL`;
+export const LIVE_SEATS = `${LIVE_MEMBERSHIPS} AND state = 'joined'`;
 export const HELD_RIDE = `SELECT id FROM rides WHERE driver_id = $userId AND status IN ('driver_assigned', 'in_progress')`;
 
 function upcoming(rideIds: string): Statement<RideRow> {
@@ -27,8 +26,7 @@ function upcoming(rideIds: string): Statement<RideRow> {
 const HISTORY = sql<RideRow>(`
   SELECT ${RIDE_COLUMNS} FROM rides r
   WHERE r.id = ANY (ARRAY((
-    SELECT ride_id FROM memberships
-    WHERE user_id = $userId AND state = 'joined' AND (ride_ended_at, ride_id) < ($time, $id)
+    ${MEMBERSHIPS} AND state = 'joined' AND (ride_ended_at, ride_id) < ($time, $id)
       AND ($isWoman OR NOT (SELECT girls_only FROM rides WHERE id = ride_id))
     ORDER BY ride_ended_at DESC, ride_id DESC LIMIT $limit
   ) UNION ALL (
@@ -38,16 +36,16 @@ const HISTORY = sql<RideRow>(`
   ORDER BY r.ended_at DESC, r.id DESC LIMIT $limit`);
 
 const SEGMENTS: Record<Segment, Statement<RideRow>> = {
-  created: upcoming(`${liveMemberships(`'joined'`)} AND is_creator`),
-  joined: upcoming(`${liveMemberships(`'joined'`)} AND NOT is_creator UNION ALL ${HELD_RIDE}`),
-  left: upcoming(`${liveMemberships(`'left', 'removed'`)} EXCEPT ${HELD_RIDE}`),
+  created: upcoming(`${LIVE_SEATS} AND is_creator`),
+  joined: upcoming(`${LIVE_SEATS} AND NOT is_creator UNION ALL ${HELD_RIDE}`),
+  left: upcoming(`${LIVE_MEMBERSHIPS} AND state <> 'joined' EXCEPT ${HELD_RIDE}`),
   history: HISTORY,
 };
 
 const COUNT_COMPLETED = sql<{ count: number }>(`
   SELECT (count(*) FILTER (WHERE status = 'completed'))::int AS count FROM rides
   WHERE id = ANY (ARRAY(
-    SELECT ride_id FROM memberships WHERE user_id = $userId AND state = 'joined'
+    ${MEMBERSHIPS} AND state = 'joined'
     UNION ALL SELECT id FROM rides WHERE driver_id = $userId
   ))`);
 

@@ -1,12 +1,10 @@
 import { isoAt, REMINDERS, TIMING, type RideRecord } from '@seatfolk/core';
 import { sql, type Run, type Statement } from '../database/statement';
 import type { RideLocks } from '../store';
-import { HELD_RIDE, liveMemberships } from './rideLists';
+import { HELD_RIDE, LIVE_MEMBERSHIPS, MEMBERSHIPS } from './rideLists';
 import { RIDES_BY_ID, toRide } from './rideRows';
 
 type Id = { id: string };
-
-export const EVERY_STATE = `'joined', 'left', 'removed'`;
 
 const RIDE_EXISTS = sql<Id>('SELECT id FROM rides WHERE id = $rideId');
 const LOCK_RIDE = sql('SELECT FROM rides WHERE id = $rideId FOR NO KEY UPDATE');
@@ -14,10 +12,9 @@ const LOCK_RIDE = sql('SELECT FROM rides WHERE id = $rideId FOR NO KEY UPDATE');
 const LOCK_OF_USER = sql<Id>(`
   SELECT id FROM rides
   WHERE id = ANY (ARRAY(
-    ${liveMemberships(EVERY_STATE)}
+    ${LIVE_MEMBERSHIPS}
     UNION ALL ${HELD_RIDE}
-    UNION ALL SELECT ride_id FROM memberships
-      WHERE user_id = $userId AND state IN (${EVERY_STATE}) AND ride_ended_at >= $endedSince
+    UNION ALL ${MEMBERSHIPS} AND ride_ended_at >= $endedSince
     UNION ALL SELECT id FROM rides WHERE driver_id = $userId AND ended_at >= $endedSince
   ))
   ORDER BY id FOR NO KEY UPDATE`);

@@ -2,7 +2,7 @@ import { hasEnded, isoAt, membershipOf, type RideRecord } from '@seatfolk/core';
 import { sql, type Run } from '../database/statement';
 import { cellOf, PICKUP_PRECISION } from '../lib/geohash';
 import type { RideWrites } from '../store';
-import { EVERY_STATE } from './rideLocks';
+import { MEMBERSHIPS } from './rideLists';
 import { parametersFor, ROUTE_COLUMNS, routeValues } from './rideRows';
 
 const ERASED_AT_ONCE = 1000;
@@ -45,8 +45,7 @@ const DELETE_MEMBERSHIP = sql(
 const LOCK_PAST = sql<{ id: string }>(`
   SELECT id FROM rides
   WHERE id = ANY (ARRAY(
-    SELECT ride_id FROM memberships
-      WHERE user_id = $userId AND state IN (${EVERY_STATE}) AND ride_ended_at < $endedBefore
+    ${MEMBERSHIPS} AND ride_ended_at < $endedBefore
     UNION ALL SELECT id FROM rides WHERE driver_id = $userId AND ended_at < $endedBefore
     LIMIT ${ERASED_AT_ONCE}
   ))

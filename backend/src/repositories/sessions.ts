@@ -8,7 +8,8 @@ type SessionRow = StoredUserRow & { token_hash: string; expires_at: Date };
 
 const BY_TOKEN_HASH = sql<SessionRow>(`
   SELECT s.token_hash, s.expires_at, ${STORED_USER_COLUMNS}
-  FROM sessions s LEFT JOIN users u ON u.id = s.user_id WHERE s.token_hash = ANY ($hashes)`);
+  FROM sessions s, LATERAL (SELECT * FROM users WHERE id = s.user_id LIMIT 1) u
+  WHERE s.token_hash = ANY ($hashes)`);
 const CREATE = sql(
   'INSERT INTO sessions (token_hash, user_id, expires_at) VALUES ($tokenHash, $userId, $expiresAt)',
 );

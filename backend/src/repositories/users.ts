@@ -3,7 +3,7 @@ import { batched } from '../database/batching';
 import { sql, type Run } from '../database/statement';
 import type { StoredUser, UserQueries, UserWrites } from '../store';
 import { blockedEitherWay } from './blocks';
-import { HELD_RIDE, liveMemberships } from './rideLists';
+import { HELD_RIDE, LIVE_SEATS } from './rideLists';
 
 /** Before Profile Setup the name is null, as is all the profile. */
 interface UserRow extends Omit<Profile, 'name' | 'pushEnabled'> {
@@ -74,7 +74,7 @@ const COMMITMENTS = sql<Commitments>(`
   SELECT
     EXISTS (${HELD_RIDE}) AS "holdsRideAsDriver",
     EXISTS (
-      SELECT FROM rides WHERE id = ANY (ARRAY(${liveMemberships(`'joined'`)})) AND girls_only
+      SELECT FROM rides WHERE id = ANY (ARRAY(${LIVE_SEATS})) AND girls_only
     ) AS "onGirlsOnlyRide"`);
 
 const NTH_LATEST_REVEAL = sql<{ revealed_at: Date }>(`

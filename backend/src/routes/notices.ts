@@ -1,8 +1,8 @@
 import {
+  alertSchema,
   noticeIdSchema,
   parse,
   readUpToSchema,
-  searchSchema,
   updatesRequestSchema,
 } from '@seatfolk/core';
 import type { Express } from 'express';
@@ -41,7 +41,7 @@ export function addNoticeRoutes(
     const { alert, isNew } = await addAlert(
       context,
       actorOf(response),
-      parse(searchSchema, request.body),
+      parse(alertSchema, request.body),
     );
     response.status(isNew ? 201 : 200).json(alert);
   });

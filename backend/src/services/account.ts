@@ -1,6 +1,7 @@
 import {
   changedProfile,
   enforce,
+  hasEnded,
   profileChanges,
   profileLock,
   RefusalError,
@@ -8,7 +9,6 @@ import {
   UNAUTHENTICATED,
   withoutPerson,
   withProfile,
-  hasEnded,
   type Profile,
   type ProfileInput,
   type User,

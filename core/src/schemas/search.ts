@@ -2,11 +2,12 @@ import { SEGMENTS } from '../contract/shapes';
 import { choice, fieldsOf, fromQuery, instant, rule, tidied } from './fields';
 import { destination, latitude, longitude, partySize, pickup, type ClockContext } from './ride';
 
-/** Checks both the Search form and `POST /me/alerts`. */
-export const searchSchema = fieldsOf({
+export const alertSchema = fieldsOf({ pickup, destination, time: instant, seats: partySize });
+
+export const searchFormSchema = fieldsOf({
   pickup,
   destination,
-  time: instant.test(
+  departAt: instant.test(
     rule((time, test) => {
       const now = (test.options.context as ClockContext | undefined)?.now;
       return now && Date.parse(time) < now() ? 'That time has passed. Choose a later one.' : null;

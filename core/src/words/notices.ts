@@ -81,3 +81,8 @@ export function withName(body: string, name: string | null): string {
     ? (name ? isolated(name) : 'Someone') + body.slice(NAME.length)
     : body;
 }
+
+/** The name that `withName` put in, if any. */
+export function nameIn(body: string): string | null {
+  return /^\u2068(.*?)\u2069/.exec(body)?.[1] ?? null;
+}

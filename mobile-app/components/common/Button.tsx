@@ -1,59 +1,69 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { Button as PaperButton } from 'react-native-paper';
-import { colors, fontFamily, radius, space } from '../../design-system/tokens';
-import type { IconName } from './Icon';
+import { useIsFrozen } from '../../context/FreezeContext';
+import { colors, radius, space } from '../../design-system/tokens';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
 
-const KINDS = {
-  primary: { buttonColor: colors.accentFill, textColor: colors.text },
-  secondary: { buttonColor: colors.chip, textColor: colors.text },
-  danger: { buttonColor: colors.chip, textColor: colors.red },
-  quiet: { textColor: colors.accent },
-};
+const INKS = { primary: 'text', secondary: 'text', danger: 'red', quiet: 'accent' } as const;
 
 export interface ButtonProps {
   label: string;
-  kind?: keyof typeof KINDS;
+  kind?: keyof typeof INKS;
   icon?: IconName;
+  iconColor?: keyof typeof colors;
   busy?: boolean;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;
   onPress(): void;
 }
 
-const Spinner = ({ color }: { color: string }): ReactNode => (
-  <ActivityIndicator aria-hidden color={color} />
-);
-
 export function Button({
   label,
   kind = 'primary',
   icon,
+  iconColor,
   busy,
   disabled,
   style,
   onPress,
 }: ButtonProps): ReactNode {
+  const isOff = (useIsFrozen() || disabled) && !busy;
+  const ink = isOff ? 'textMuted' : INKS[kind];
+  const ground = kind === 'primary' && !isOff ? styles.filled : kind !== 'quiet' && styles.plain;
   return (
-    <PaperButton
-      {...KINDS[kind]}
-      mode={kind === 'quiet' ? 'text' : 'contained'}
-      icon={busy ? Spinner : icon}
+    <Touchable
+      aria-label={label}
+      aria-busy={busy}
       disabled={disabled}
-      accessibilityLabel={label}
-      onPress={() => !busy && onPress()}
-      style={[styles.button, style]}
-      contentStyle={styles.content}
-      labelStyle={[styles.label, !icon && !busy && styles.labelAlone]}
+      onPress={onPress}
+      style={[styles.button, ground, style]}
     >
-      {label}
-    </PaperButton>
+      {busy ? (
+        <ActivityIndicator aria-hidden color={colors[ink]} />
+      ) : (
+        icon && <Icon name={icon} color={colors[iconColor ?? ink]} />
+      )}
+      <Text centred variant="button" color={ink} style={styles.label}>
+        {label}
+      </Text>
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  button: { borderRadius: radius.control },
-  content: { minHeight: 52 },
-  label: { fontFamily: fontFamily.semibold, fontSize: 16, lineHeight: 22 },
-  labelAlone: { marginHorizontal: space.md },
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    minHeight: 52,
+    borderRadius: radius.control,
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+  },
+  filled: { backgroundColor: colors.accentFill },
+  plain: { backgroundColor: colors.chip },
+  label: { flexShrink: 1 },
 });

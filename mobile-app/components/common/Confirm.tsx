@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { outcomeIsUnknown } from '../../services/api/client';
 import { Button, type ButtonProps } from './Button';
 import { Failure } from './Callout';
 import { Sheet } from './Sheet';
@@ -37,7 +38,8 @@ export function Confirm({
   const buttons = (
     <>
       <Button label={yes} kind={kind} busy={busy} disabled={disabled} onPress={onYes} />
-      <Button label={no} kind="secondary" onPress={onClose} />
+      {/* After a lost reply it may have happened already, so “Keep” or “Stay” could be untrue. */}
+      <Button label={outcomeIsUnknown(error) ? 'Close' : no} kind="secondary" onPress={onClose} />
     </>
   );
   return (

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { layout } from '../../design-system/layout';
 import { Icon } from './Icon';
+import { Marked } from './Marked';
 import { Text } from './Text';
 
 export function SectionLabel({ children }: { children: string }): ReactNode {
@@ -54,10 +55,10 @@ export function Field({
   children,
 }: FieldProps & { children: ReactNode }): ReactNode {
   return (
-    <View style={layout.tightStack}>
+    <Marked isWrong={error !== undefined} style={layout.tightStack}>
       <SectionLabel>{label}</SectionLabel>
       {children}
       {error ? <FieldError message={error} /> : <Hint>{hint}</Hint>}
-    </View>
+    </Marked>
   );
 }

@@ -1,5 +1,5 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View, type ColorValue } from 'react-native';
 import { layout } from '../../design-system/layout';
 import { colors, radius, tintOf, type Tone } from '../../design-system/tokens';
@@ -7,7 +7,7 @@ import { colors, radius, tintOf, type Tone } from '../../design-system/tokens';
 export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
 
 /** Icons are decoration: the control around one carries the label. */
-export const Icon = memo(function Icon({
+export function Icon({
   name,
   size = 20,
   color = colors.textMuted,
@@ -17,7 +17,7 @@ export const Icon = memo(function Icon({
   color?: ColorValue;
 }): ReactNode {
   return <MaterialCommunityIcons aria-hidden name={name} size={size} color={color} />;
-});
+}
 
 interface TintedIconProps {
   name: IconName;

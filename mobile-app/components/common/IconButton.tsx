@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
+import { useIsFrozen } from '../../context/FreezeContext';
 import { layout } from '../../design-system/layout';
 import { colors } from '../../design-system/tokens';
 import { Icon, type IconName } from './Icon';
@@ -22,12 +23,13 @@ export function IconButton({
   busy,
   onPress,
 }: Props): ReactNode {
+  const isFrozen = useIsFrozen();
   return (
-    <Touchable aria-label={label} disabled={busy} onPress={() => onPress()} style={layout.centred}>
+    <Touchable aria-label={label} disabled={busy} onPress={onPress} style={layout.centred}>
       {busy ? (
         <ActivityIndicator aria-hidden color={colors[color]} />
       ) : (
-        <Icon name={icon} size={size} color={colors[color]} />
+        <Icon name={icon} size={size} color={colors[isFrozen ? 'textDisabled' : color]} />
       )}
     </Touchable>
   );

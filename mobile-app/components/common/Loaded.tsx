@@ -53,7 +53,7 @@ export function Loaded<Data>({ query, children }: Props<Data>): ReactNode {
       title="That did not load"
       message={messageOf(query.error)}
     >
-      <Button label="Retry" kind="secondary" onPress={query.refetch} />
+      <Button label="Retry" kind="secondary" onPress={() => query.refetch()} />
     </StateMessage>
   );
 }

@@ -1,6 +1,7 @@
 import { Children, Fragment, isValidElement, type ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Divider, Switch } from 'react-native-paper';
+import { useIsFrozen } from '../../context/FreezeContext';
 import { layout } from '../../design-system/layout';
 import { colors, space, type Tone } from '../../design-system/tokens';
 import { Hint } from './Field';
@@ -46,11 +47,25 @@ export function ActionRow({
   return (
     <Touchable
       aria-label={[row.title, row.detail].filter(Boolean).join(', ')}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={styles.row}
     >
       <RowContent {...row} />
       {leadsOn && <Icon name="chevron-right" />}
+    </Touchable>
+  );
+}
+
+/** A quieter row, for a list of things to do. */
+export function MenuRow({
+  icon,
+  title,
+  onPress,
+}: Pick<RowProps, 'icon' | 'title'> & { onPress(): void }): ReactNode {
+  return (
+    <Touchable aria-label={title} onPress={onPress} style={layout.row}>
+      <Icon name={icon} size={22} color={colors.textSoft} />
+      <Text style={layout.fill}>{title}</Text>
     </Touchable>
   );
 }
@@ -62,21 +77,24 @@ interface SwitchRowProps extends RowProps {
 }
 
 export function SwitchRow({ value, disabled, onChange, ...row }: SwitchRowProps): ReactNode {
+  const isFrozen = useIsFrozen();
   return (
     <View style={styles.row}>
       {/* The words toggle it too. Screen readers need only the switch. */}
-      <Pressable
+      <Touchable
+        role="none"
         accessible={false}
         tabIndex={-1}
-        onPress={() => !disabled && onChange(!value)}
+        disabled={disabled}
+        onPress={() => onChange(!value)}
         style={[layout.row, layout.fill]}
       >
         <RowContent {...row} />
-      </Pressable>
+      </Touchable>
       <Switch
         accessibilityLabel={row.title}
         value={value}
-        disabled={disabled}
+        disabled={disabled || isFrozen}
         onValueChange={onChange}
         color={colors.text}
         trackColor={TRACK}

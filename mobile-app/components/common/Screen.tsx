@@ -1,22 +1,15 @@
 import { useContext, type ReactNode, type Ref } from 'react';
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  StyleSheet,
-  View,
-  type ScrollViewProps,
-} from 'react-native';
+import { ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SessionContext } from '../../context/SessionContext';
 import { layout } from '../../design-system/layout';
 import { colors, space, TOUCH_TARGET } from '../../design-system/tokens';
 import { useStack } from '../../navigation/routes';
-import { AfterFirstFrame } from './AfterFirstFrame';
 import { IconButton } from './IconButton';
 import { OfflineBanner } from './OfflineBanner';
 import { Text } from './Text';
 
-/** A black page inside the safe area, which shrinks for the keyboard. */
+/** A black page inside the safe area. */
 export function ScreenFrame({
   children,
   aboveTabs,
@@ -28,16 +21,16 @@ export function ScreenFrame({
   const isSignedIn = useContext(SessionContext) !== null;
   return (
     <View style={[styles.page, { paddingTop: top, paddingBottom: aboveTabs ? 0 : bottom }]}>
-      <KeyboardAvoidingView behavior="padding" style={layout.fill}>
-        {isSignedIn && <OfflineBanner />}
-        {children}
-      </KeyboardAvoidingView>
+      {isSignedIn && <OfflineBanner />}
+      {children}
     </View>
   );
 }
 
 interface ScreenProps {
   title: string;
+  /** Buttons at the header's end. */
+  actions?: ReactNode;
   children: ReactNode;
 }
 
@@ -58,21 +51,21 @@ export function LargeTitle({ title, overline }: { title: string; overline?: stri
 
 export function TabScreen({
   children,
+  actions,
   ...heading
 }: ScreenProps & { overline?: string }): ReactNode {
   return (
     <ScreenFrame aboveTabs>
-      <LargeTitle {...heading} />
-      <AfterFirstFrame>{children}</AfterFirstFrame>
+      <View style={styles.tabHeader}>
+        <LargeTitle {...heading} />
+        {actions}
+      </View>
+      {children}
     </ScreenFrame>
   );
 }
 
-export function InnerScreen({
-  title,
-  actions,
-  children,
-}: ScreenProps & { actions?: ReactNode }): ReactNode {
+export function InnerScreen({ title, actions, children }: ScreenProps): ReactNode {
   const navigation = useStack();
   return (
     <ScreenFrame>
@@ -85,7 +78,7 @@ export function InnerScreen({
         </Text>
         <View style={[styles.side, styles.trailing]}>{actions}</View>
       </View>
-      <AfterFirstFrame>{children}</AfterFirstFrame>
+      {children}
     </ScreenFrame>
   );
 }
@@ -109,7 +102,18 @@ export function ActionBar({ children }: { children: ReactNode }): ReactNode {
 
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: colors.page },
-  largeHeader: { paddingHorizontal: space.base, paddingTop: space.base, paddingBottom: space.md },
+  largeHeader: {
+    flexShrink: 1,
+    paddingHorizontal: space.base,
+    paddingTop: space.base,
+    paddingBottom: space.md,
+  },
+  tabHeader: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingRight: space.xs,
+  },
   header: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -9,6 +9,7 @@ export interface Tag {
 }
 
 export function TagRow({ tags }: { tags: Tag[] }): ReactNode {
+  if (tags.length === 0) return null;
   return (
     <View style={styles.row}>
       {tags.map(({ label, tone }, position) => (

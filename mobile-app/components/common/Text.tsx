@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 import { colors, typography } from '../../design-system/tokens';
 
 interface Props extends TextProps {
@@ -17,13 +17,18 @@ export function Text({
 }: Props): ReactNode {
   return (
     <NativeText
-      style={[styles[variant], inks[color], centred && styles.centred, style]}
+      style={[styles.english, styles[variant], inks[color], centred && styles.centred, style]}
       {...props}
     />
   );
 }
 
-const styles = StyleSheet.create({ ...typography, centred: { textAlign: 'center' } });
+const styles = StyleSheet.create({
+  ...typography,
+  // A sentence that starts with an Urdu name is still an English one.
+  english: { writingDirection: 'ltr' },
+  centred: { textAlign: 'center' },
+});
 const inks = StyleSheet.create(
   Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
 );

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
+import { useIsFrozen } from '../../context/FreezeContext';
 import { colors, radius } from '../../design-system/tokens';
 import { Field, type FieldProps } from './Field';
 
@@ -13,13 +14,16 @@ export function Input({
   style,
   ...props
 }: InputProps & { label: string; isWrong?: boolean }): ReactNode {
+  const isFrozen = useIsFrozen();
   return (
     <TextInput
       mode="outlined"
       aria-label={label}
       error={isWrong}
+      editable={!isFrozen}
       keyboardAppearance="dark"
       outlineStyle={styles.outline}
+      contentStyle={props.multiline && styles.lines}
       style={[styles.input, style]}
       {...props}
     />
@@ -52,5 +56,6 @@ export function FormTextField({
 
 const styles = StyleSheet.create({
   input: { backgroundColor: colors.card, fontSize: 16 },
+  lines: { minHeight: 96, textAlignVertical: 'top' },
   outline: { borderRadius: radius.control },
 });

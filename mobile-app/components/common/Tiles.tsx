@@ -10,14 +10,17 @@ export interface TileOption<Value> {
   /** What a screen reader says, where the label alone is too little. */
   spoken?: string;
   disabled?: boolean;
+  /** Stands out among the others, as today does among days. */
+  isMarked?: boolean;
 }
 
 interface Props<Value> {
   label: string;
   options: TileOption<Value>[];
-  value: Value | undefined;
-  /** Lays the tiles out as a grid. Without it they are square, and wrap when they must. */
-  columns?: number;
+  value: Value | null | undefined;
+  columns: number;
+  /** The column of the first tile, from 0. */
+  firstColumn?: number;
   onChange(value: NoInfer<Value>): void;
 }
 
@@ -27,12 +30,14 @@ export function Tiles<Value extends string | number>({
   options,
   value,
   columns,
+  firstColumn = 0,
   onChange,
 }: Props<Value>): ReactNode {
-  const width: DimensionValue = columns ? `${100 / columns}%` : SQUARE;
+  // Rounded down, or the last column could wrap.
+  const across = (count: number): DimensionValue => `${(Math.floor(1e4 / columns) * count) / 100}%`;
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
-      {options.map((option) => {
+      {options.map((option, position) => {
         const isChosen = option.value === value;
         return (
           <Touchable
@@ -42,14 +47,18 @@ export function Tiles<Value extends string | number>({
             aria-label={option.spoken ?? option.label}
             disabled={option.disabled}
             onPress={() => onChange(option.value)}
-            style={[styles.cell, { width }]}
+            style={[
+              styles.cell,
+              { width: across(1), marginLeft: across(position === 0 ? firstColumn : 0) },
+            ]}
           >
             <Text
               centred
-              variant={columns ? 'strong' : 'heading'}
+              variant="strong"
               color={option.disabled && !isChosen ? 'textDisabled' : 'text'}
               style={[
                 styles.tile,
+                option.isMarked && styles.marked,
                 option.disabled && styles.disabled,
                 isChosen && (option.disabled ? styles.unfit : styles.chosen),
               ]}
@@ -63,11 +72,9 @@ export function Tiles<Value extends string | number>({
   );
 }
 
-const SQUARE = 58;
-
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', flexWrap: 'wrap', margin: -space.xs },
-  cell: { padding: space.xs },
+  cell: { minWidth: 0, padding: space.xs },
   tile: {
     borderWidth: 1,
     borderColor: colors.outline,
@@ -75,6 +82,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     paddingVertical: 13,
   },
+  marked: { borderColor: colors.accent, backgroundColor: colors.accentWash },
   chosen: { backgroundColor: colors.accentFill, borderColor: colors.accentFill },
   disabled: { borderColor: colors.hairline },
   unfit: { borderColor: colors.yellow },

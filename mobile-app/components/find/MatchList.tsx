@@ -1,60 +1,101 @@
-import {
-  closenessOf,
-  isCloseEnough,
-  type Match,
-  type Place,
-  type SearchQuery,
-} from '@seatfolk/core';
-import { memo, useCallback, useMemo, type ReactNode } from 'react';
-import { useCommitments, useMatches } from '../../hooks/useRides';
-import { ridesIn } from '../../services/cache/rideCache';
+import { closenessOf, isCloseEnough, isolated, MATCH, plural } from '@seatfolk/core';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { layout } from '../../design-system/layout';
+import { useNow } from '../../hooks/useNow';
+import { useOwnRides, useRidesFor } from '../../hooks/useRides';
+import { useStack, type Search } from '../../navigation/routes';
+import { formatDistance } from '../../utils/format';
+import { Button } from '../common/Button';
+import { Hint } from '../common/Field';
+import { section } from '../common/LiveList';
 import { Loaded } from '../common/Loaded';
-import { StateMessage } from '../common/StateMessage';
+import { RowCard } from '../common/Rows';
+import { Text } from '../common/Text';
 import { CreateButton } from '../ride/CreateButton';
-import { matchTags } from '../ride/tags';
-import { section, RideList } from '../ride/RideList';
+import { NearRidesRow } from '../ride/NearRidesRow';
+import { RideList } from '../ride/RideList';
 import { RouteMap } from '../ride/RouteMap';
+import { matchTags } from '../ride/tags';
+import { AlertSwitch } from './AlertSwitch';
+import { Headline } from './Headline';
+import { SearchSummary } from './SearchSummary';
 
-export const MatchList = memo(function MatchList({
+function NoMatches({ search, hasPassed }: { search: Search; hasPassed: boolean }): ReactNode {
+  const navigation = useStack();
+  const from = `${formatDistance(MATCH.pickupMeters)} of ${isolated(search.pickup.label)}`;
+  const to = `${formatDistance(MATCH.destinationMeters)} of ${isolated(search.destination.label)}`;
+  return (
+    <View style={layout.tightStack}>
+      <Text role="heading" variant="heading">
+        {hasPassed ? 'That time has passed' : `No rides within ${MATCH.minutesApart} minutes`}
+      </Text>
+      {hasPassed ? (
+        <Button
+          label="Search again"
+          kind="secondary"
+          onPress={() => navigation.navigate('Search')}
+        />
+      ) : (
+        <Hint>{`We looked for ${plural(search.seats, 'seat')} from within ${from} to within ${to}.`}</Hint>
+      )}
+    </View>
+  );
+}
+
+export function MatchList({
   search,
+  searchedAt,
 }: {
-  search: SearchQuery<Place>;
+  search: Search;
+  searchedAt?: number;
 }): ReactNode {
-  const query = useMatches(search);
-  const tagsOf = useCallback((match: Match) => matchTags(match, search), [search]);
-  const otherRoutes = useMemo(() => ridesIn(query.data), [query.data]);
-
+  const navigation = useStack();
+  const { rides, withDriver, near, query } = useRidesFor(search);
+  const hasPassed = Date.parse(search.time) <= useNow();
   // The search leaves out one's own rides, so a ride would vanish the moment it is joined.
-  const own = useCommitments()
-    .map((ride) => ({ ...ride, ...closenessOf(ride, search) }))
-    .filter(isCloseEnough);
-  const notOwn = (matches: Match[] = []): Match[] =>
-    matches.filter((match) => !own.some(({ id }) => id === match.id));
-  const open = notOwn(query.data?.rides);
+  const own = useOwnRides().filter((ride) => isCloseEnough(closenessOf(ride, search)));
+
+  const count = rides.length + withDriver.length;
+  const matches = [...rides, ...withDriver];
   const rows = [
     ...section(own.length === 1 ? 'Your ride' : 'Your rides', own),
-    ...section(open.length === 1 ? '1 ride matches' : `${open.length} rides match`, open),
-    ...section('Driver already assigned', notOwn(query.data?.withDriver)),
+    ...section(count === 1 ? '1 ride matches' : `${count} rides match`, matches),
   ];
-
-  const map = (
-    <RouteMap pickup={search.pickup} destination={search.destination} otherRoutes={otherRoutes} />
+  const header = (
+    <>
+      <Headline />
+      <SearchSummary search={search} />
+      <RouteMap pickup={search.pickup} destination={search.destination} otherRoutes={matches} />
+    </>
   );
-  const empty = (
-    <StateMessage
-      icon="car-search-outline"
-      title="No rides match yet"
-      message="Post this trip, and people going your way can join you."
-    >
-      <CreateButton label="Create this ride" from={search} />
-    </StateMessage>
+  const offersAlert = !hasPassed && own.length === 0;
+  const footer = query.data && (near.length > 0 || offersAlert) && (
+    <RowCard>
+      {near.length > 0 && (
+        <NearRidesRow
+          count={near.length}
+          onPress={() => navigation.navigate('NearRides', { search })}
+        />
+      )}
+      {offersAlert && <AlertSwitch search={search} />}
+    </RowCard>
   );
   return (
     <>
-      <Loaded query={query}>
-        {() => <RideList rows={rows} tagsOf={tagsOf} query={query} header={map} empty={empty} />}
-      </Loaded>
-      {(rows.length > 0 || !query.data) && <CreateButton floating from={search} />}
+      <RideList
+        rows={rows}
+        tagsOf={(ride) => matchTags(ride, search)}
+        seats={search.seats}
+        query={query}
+        header={header}
+        footer={footer}
+        empty={
+          <Loaded query={query}>{() => <NoMatches search={search} hasPassed={hasPassed} />}</Loaded>
+        }
+        topOn={searchedAt}
+      />
+      <CreateButton floating from={search} />
     </>
   );
-});
+}

@@ -1,55 +1,33 @@
 import type { ReactNode } from 'react';
-import { useNow } from '../../hooks/useNow';
 import { useLastSearch } from '../../hooks/useStored';
-import { useStack } from '../../navigation/routes';
-import { Button } from '../common/Button';
 import { OfflineReason } from '../common/OfflineBanner';
 import { Body } from '../common/Screen';
-import { StateMessage, type StateMessageProps } from '../common/StateMessage';
+import { StateMessage } from '../common/StateMessage';
 import { CreateButton } from '../ride/CreateButton';
 import { RouteMap } from '../ride/RouteMap';
+import { Headline } from './Headline';
 import { MatchList } from './MatchList';
 import { SearchSummary } from './SearchSummary';
 
-const NO_SEARCH: StateMessageProps = {
-  icon: 'map-marker-path',
-  title: 'Create or search a ride',
-  message: 'Take a spare seat in a cab that goes your way, or share your own.',
-};
-const PASSED_SEARCH: StateMessageProps = {
-  icon: 'clock-alert-outline',
-  title: 'That time has passed',
-  message: 'Search again with a new time to see rides.',
-};
-
 /** The last search and what it finds. */
-export function RideFinder(): ReactNode {
-  const navigation = useStack();
+export function RideFinder({ searchedAt }: { searchedAt?: number }): ReactNode {
   const [search] = useLastSearch();
-  const now = useNow();
   if (search === undefined) return null;
+  if (search) return <MatchList search={search} searchedAt={searchedAt} />;
 
   return (
-    <>
-      <SearchSummary search={search} now={now} />
-      {search && Date.parse(search.time) >= now ? (
-        <MatchList search={search} />
-      ) : (
-        <Body>
-          <RouteMap pickup={search?.pickup ?? null} destination={search?.destination ?? null} />
-          <StateMessage {...(search ? PASSED_SEARCH : NO_SEARCH)}>
-            {search && (
-              <Button
-                label="Search again"
-                kind="secondary"
-                onPress={() => navigation.navigate('Search')}
-              />
-            )}
-            <CreateButton />
-            <OfflineReason deed="create a ride" />
-          </StateMessage>
-        </Body>
-      )}
-    </>
+    <Body>
+      <Headline />
+      <SearchSummary search={null} />
+      <RouteMap pickup={null} destination={null} />
+      <StateMessage
+        icon="map-marker-path"
+        title="Create or search a ride"
+        message="Take a spare seat in a cab that goes your way, or share your own."
+      >
+        <CreateButton />
+        <OfflineReason deed="create a ride" />
+      </StateMessage>
+    </Body>
   );
 }

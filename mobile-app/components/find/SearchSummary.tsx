@@ -1,36 +1,26 @@
-import type { Place, SearchQuery } from '@seatfolk/core';
+import { plural, routeInWords } from '@seatfolk/core';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useDevice } from '../../context/DeviceContext';
+import { View } from 'react-native';
 import { layout } from '../../design-system/layout';
-import { colors, space } from '../../design-system/tokens';
-import { useStack } from '../../navigation/routes';
-import { formatClock, formatDay, plural } from '../../utils/format';
+import { colors } from '../../design-system/tokens';
+import { useTripTime } from '../../hooks/useTripTime';
+import { useStack, type Search } from '../../navigation/routes';
 import { Hint } from '../common/Field';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 
-export function SearchSummary({
-  search,
-  now,
-}: {
-  search: SearchQuery<Place> | null;
-  now: number;
-}): ReactNode {
+export function SearchSummary({ search }: { search: Search | null }): ReactNode {
   const navigation = useStack();
-  const { uses24HourClock } = useDevice();
+  const { day, time } = useTripTime(search?.time ?? 0, search?.timeZone);
   const [title, detail] = search
-    ? [
-        `${search.pickup.label} to ${search.destination.label}`,
-        `${formatDay(search.time, now)}, ${formatClock(search.time, uses24HourClock)} · ${plural(search.seats, 'seat')}`,
-      ]
+    ? [routeInWords(search), `${day}, ${time} · ${plural(search.seats, 'seat')}`]
     : ['Search rides', 'Pickup, destination and time'];
   return (
     <Touchable
       aria-label={search ? `Change search: ${title}, ${detail}` : title}
       onPress={() => navigation.navigate('Search')}
-      style={[layout.card, layout.row, styles.summary]}
+      style={[layout.card, layout.row]}
     >
       <Icon name="magnify" size={22} color={colors.accent} />
       <View style={layout.fill}>
@@ -43,7 +33,3 @@ export function SearchSummary({
     </Touchable>
   );
 }
-
-const styles = StyleSheet.create({
-  summary: { marginHorizontal: space.base, marginBottom: space.md },
-});

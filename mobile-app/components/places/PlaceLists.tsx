@@ -1,13 +1,12 @@
 import type { Place } from '@seatfolk/core';
-import { useDeferredValue, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { areaOf } from '../../services/places/catalogue';
 import type { PlaceKind, Suggestion } from '../../services/places/types';
 import { SectionLabel } from '../common/Field';
 import type { IconName } from '../common/Icon';
 import { ActionRow } from '../common/Rows';
 import { StateMessage } from '../common/StateMessage';
-
-const ROWS_ABOVE_KEYBOARD = 3;
 
 const KIND_ICONS: Record<PlaceKind, IconName> = {
   airport: 'airplane',
@@ -35,6 +34,7 @@ export function RecentPlaces({ places, onPick }: Props & { places: Place[] }): R
           icon="history"
           tone="textSoft"
           title={place.label}
+          detail={areaOf(place) ?? undefined}
           onPress={() => onPick(place)}
         />
       ))}
@@ -46,32 +46,28 @@ export function Suggestions({
   suggestions,
   onPick,
 }: Props & { suggestions: Suggestion[] }): ReactNode {
-  // The rest start under the keyboard, so they can wait a frame.
-  const lower = useDeferredValue(suggestions, []).slice(ROWS_ABOVE_KEYBOARD, suggestions.length);
   if (suggestions.length === 0) {
     return (
       <StateMessage
         icon="map-search-outline"
         title="No listed place by that name"
-        message="Places are listed in English. Try a landmark nearby, or choose on the map."
+        message="Try its English name or a landmark nearby, or choose on the map."
       />
     );
   }
   return (
     <View>
       <SectionLabel>Suggestions</SectionLabel>
-      {[...suggestions.slice(0, ROWS_ABOVE_KEYBOARD), ...lower].map(
-        ({ place, kind, area }, position) => (
-          // Keyed by position, so that each keystroke reuses the rows.
-          <ActionRow
-            key={position}
-            icon={KIND_ICONS[kind]}
-            title={place.label}
-            detail={area}
-            onPress={() => onPick(place)}
-          />
-        ),
-      )}
+      {suggestions.map(({ place, kind, area }, position) => (
+        // Keyed by position, so that each keystroke reuses the rows.
+        <ActionRow
+          key={position}
+          icon={KIND_ICONS[kind]}
+          title={place.label}
+          detail={area}
+          onPress={() => onPick(place)}
+        />
+      ))}
     </View>
   );
 }

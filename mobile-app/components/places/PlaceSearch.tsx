@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDevice } from '../../context/DeviceContext';
 import { space } from '../../design-system/tokens';
@@ -7,8 +7,8 @@ import { usePlaceChoice } from '../../hooks/usePlaceChoice';
 import { useRecentPlaces } from '../../hooks/useStored';
 import type { PlaceRequest } from '../../navigation/routes';
 import { countryView } from '../../services/places/countries';
-import { FieldError } from '../common/Field';
 import { Callout } from '../common/Callout';
+import { FieldError } from '../common/Field';
 import { Body } from '../common/Screen';
 import { Input } from '../common/TextField';
 import { PinOptions } from './PinOptions';
@@ -20,7 +20,7 @@ function Results({ request, typed }: { request: PlaceRequest; typed: string }): 
   const pick = usePlaceChoice(request);
   const [recent] = useRecentPlaces();
   const position = useKnownPosition();
-  const country = useMemo(() => countryView(region), [region]);
+  const country = countryView(region);
   const nearby = request.near ?? position ?? recent[0] ?? null;
   const answer = useSuggestions(typed, nearby ?? country);
 
@@ -43,7 +43,11 @@ function Results({ request, typed }: { request: PlaceRequest; typed: string }): 
           message="Pick a recent place, or choose on the map."
         />
       )}
-      <PinOptions request={request} mapCentre={suggestions?.[0]?.place ?? nearby} />
+      <PinOptions
+        request={{ ...request, near: nearby }}
+        typed={typed.trim()}
+        suggested={suggestions?.[0]?.place}
+      />
       <RecentPlaces places={recentShown} onPick={pick} />
       {suggestions && <Suggestions suggestions={suggestions} onPick={pick} />}
     </>

@@ -1,35 +1,27 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useDevice } from '../../context/DeviceContext';
 import { useAccount, useActor, useSession } from '../../context/SessionContext';
-import { useToast } from '../../context/ToastContext';
-import { messageOf } from '../../services/api/client';
-import { keys } from '../../services/cache/keys';
+import {
+  useNotificationPermission,
+  usePermissionRequest,
+} from '../../hooks/useNotificationPermission';
+import { useSavedSwitch } from '../../hooks/useSavedSwitch';
 import { ActionRow, RowCard, SwitchRow } from '../common/Rows';
 
 export function NotificationRows(): ReactNode {
-  const { notifications, links } = useDevice();
+  const { links } = useDevice();
   const { api } = useSession();
-  const { setUser } = useAccount();
-  const { profile } = useActor();
-  const toast = useToast();
-
-  const permission = useQuery({
-    queryKey: keys.device('notifications'),
-    queryFn: () => notifications.permission(),
-    networkMode: 'always',
-  });
-  const askSystem = (): void =>
-    void notifications.requestPermission().then(() => permission.refetch());
-  const saving = useMutation({
-    mutationFn: (pushEnabled: boolean) => api.account.saveProfile({ ...profile, pushEnabled }),
-    onSuccess(user, pushEnabled) {
-      setUser(user);
-      if (pushEnabled && permission.data === 'undetermined') askSystem();
+  const { save } = useAccount();
+  const permission = useNotificationPermission();
+  const askSystem = usePermissionRequest();
+  const { value: isOn, onChange } = useSavedSwitch(
+    'notifications',
+    useActor().profile.pushEnabled,
+    async (pushEnabled) => {
+      await save(api.account.editProfile({ pushEnabled }));
+      if (pushEnabled) void askSystem();
     },
-    onError: (error) => toast(messageOf(error)),
-  });
-  const isOn = saving.isPending ? saving.variables : profile.pushEnabled;
+  );
 
   return (
     <RowCard>
@@ -37,24 +29,24 @@ export function NotificationRows(): ReactNode {
         icon="bell-outline"
         tone="yellow"
         title="Notifications"
-        detail="Off stops all alerts and emails about your rides, even a cancellation"
+        detail="Off stops emails and pop-ups, even of a cancellation. Updates still lists them"
         value={isOn}
-        onChange={saving.mutate}
+        onChange={onChange}
       />
-      {isOn && permission.data === 'undetermined' && (
+      {isOn && permission === 'undetermined' && (
         <ActionRow
           leadsOn
           icon="cellphone-message"
-          title="Allow alerts on this phone"
+          title="Allow notifications on this phone"
           onPress={askSystem}
         />
       )}
-      {isOn && permission.data === 'denied' && (
+      {isOn && permission === 'denied' && (
         <ActionRow
           leadsOn
           icon="cellphone-off"
-          title="Alerts are blocked on this phone"
-          detail="Emails still arrive. Open Settings to allow alerts."
+          title="Notifications are blocked on this phone"
+          detail="Emails still arrive. Open Settings to allow them."
           onPress={links.openSettings}
         />
       )}

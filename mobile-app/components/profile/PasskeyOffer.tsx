@@ -17,7 +17,7 @@ export function PasskeyOffer({ onFinished }: { onFinished(): void }): ReactNode 
       </Body>
       <ActionBar>
         <Failure error={adding.error} />
-        <Button label="Add a passkey" busy={adding.isPending} onPress={adding.mutate} />
+        <Button label="Add a passkey" busy={adding.isBusy} onPress={adding.submit} />
         <Button label="Not now" kind="secondary" onPress={onFinished} />
       </ActionBar>
     </ScreenFrame>

@@ -1,28 +1,26 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import {
   CAR_SIZES,
-  profileSchemaFor,
-  readPhone,
+  profileChanges,
   type Gender,
   type ProfileInput,
   type Role,
-  type User,
 } from '@seatfolk/core';
 import { useState, type ReactNode } from 'react';
-import { FormProvider, useController, useForm, useWatch } from 'react-hook-form';
+import { FormProvider, useController, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
-import { useDevice } from '../../context/DeviceContext';
 import { useAccount, useSession } from '../../context/SessionContext';
 import { layout } from '../../design-system/layout';
-import { showRefusal } from '../../utils/formErrors';
+import { useChangesToSend } from '../../hooks/useChangesToSend';
+import { useFormSubmission } from '../../hooks/useFormSubmission';
 import { Avatar } from '../common/Avatar';
 import { Button } from '../common/Button';
 import { Field, type FieldProps } from '../common/Field';
-import { Failure } from '../common/Callout';
+import { FormBar, FormBody } from '../common/Form';
 import { RowCard, SwitchRow } from '../common/Rows';
-import { ActionBar, Body } from '../common/Screen';
 import { FormTextField } from '../common/TextField';
 import { Tiles, type TileOption } from '../common/Tiles';
+import { PhoneField } from './PhoneField';
+import { useProfileForm } from './useProfileForm';
 
 const GENDERS: TileOption<Gender>[] = [
   { value: 'female', label: 'Female' },
@@ -62,19 +60,12 @@ function Initials(): ReactNode {
 }
 
 function ContactFields(): ReactNode {
-  const phone = readPhone(useWatch<ProfileInput, 'phone'>({ name: 'phone' }), useDevice().region);
   const {
     field: { value, onChange },
   } = useController<ProfileInput, 'whatsapp'>({ name: 'whatsapp' });
   return (
     <>
-      <FormTextField
-        name="phone"
-        label="Phone number"
-        inputMode="tel"
-        autoComplete="tel"
-        hint={`${phone ? `Will be saved as ${phone}. ` : ''}Only people on your rides see it.`}
-      />
+      <PhoneField />
       <RowCard>
         <SwitchRow
           icon="whatsapp"
@@ -107,39 +98,30 @@ function VehicleFields(): ReactNode {
 
 interface Props {
   submitLabel: string;
-  onSaved(user: User): void;
+  onSaved?(): void;
   /** Rendered inside the form, below its fields. */
   children?: ReactNode;
 }
 
 export function ProfileForm({ submitLabel, onSaved, children }: Props): ReactNode {
-  const { region } = useDevice();
   const { api } = useSession();
-  const { profile } = useAccount().user;
-  const [resolver] = useState(() => yupResolver(profileSchemaFor(region)));
-  const form = useForm({
-    resolver,
-    defaultValues: {
-      name: profile?.name ?? '',
-      phone: profile?.phone ?? '',
-      whatsapp: profile?.whatsapp ?? true,
-      gender: profile?.gender,
-      role: profile?.role ?? 'passenger',
-      vehicle: profile?.vehicle ?? { make: '', plate: '', seats: 5 },
-    },
+  const account = useAccount();
+  const [start] = useState(account.user.profile);
+  const form = useProfileForm(start);
+  const changesToSend = useChangesToSend<ProfileInput>();
+  const { submit, isBusy } = useFormSubmission(form, async (wanted) => {
+    // Only what was changed, so that an edit made on another phone is not undone.
+    await account.save(
+      start
+        ? api.account.editProfile(changesToSend(wanted, profileChanges(start, wanted)))
+        : api.account.saveProfile(wanted),
+    );
+    onSaved?.();
   });
-  const { errors, isSubmitting } = form.formState;
-  const save = form.handleSubmit((values) =>
-    api.account.saveProfile(values).then(onSaved, (error: unknown) => showRefusal(form, error)),
-  );
-  // A wrong field may be scrolled out of sight.
-  const problem =
-    errors.root?.message ??
-    (Object.keys(errors).length > 0 && 'Not saved yet. Check the fields marked in red.');
 
   return (
     <FormProvider {...form}>
-      <Body>
+      <FormBody>
         <Initials />
         <FormTextField name="name" label="Name" autoComplete="name" autoCapitalize="words" />
         <ContactFields />
@@ -157,11 +139,10 @@ export function ProfileForm({ submitLabel, onSaved, children }: Props): ReactNod
         />
         <VehicleFields />
         {children}
-      </Body>
-      <ActionBar>
-        <Failure error={problem} />
-        <Button label={submitLabel} busy={isSubmitting} onPress={save} />
-      </ActionBar>
+      </FormBody>
+      <FormBar>
+        <Button label={submitLabel} busy={isBusy} onPress={submit} />
+      </FormBar>
     </FormProvider>
   );
 }

@@ -4,14 +4,18 @@ import { useStack } from '../../navigation/routes';
 import { Button } from '../common/Button';
 import { StateMessage } from '../common/StateMessage';
 
-export function NotAvailable(): ReactNode {
+export function NotAvailable({ wasOnOffer }: { wasOnOffer?: boolean }): ReactNode {
   const navigation = useStack();
   return (
     <StateMessage
       icon="eye-off-outline"
       tone="textSoft"
       title={NOT_AVAILABLE.message}
-      message="This ride does not exist, or is not open to you."
+      message={
+        wasOnOffer
+          ? 'This ride is no longer available to accept.'
+          : 'This ride does not exist, or is not open to you.'
+      }
     >
       <Button
         label="Find another ride"

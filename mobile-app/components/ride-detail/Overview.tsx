@@ -1,53 +1,79 @@
-import { freeSeats, isWaiting, type Ride } from '@seatfolk/core';
-import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
-import { useActor } from '../../context/SessionContext';
+import { hasEnded, hasLapsed, isAboard, isolated, isWaiting, type Ride } from '@seatfolk/core';
+import type { ReactNode } from 'react';
+import { Platform, View } from 'react-native';
+import { useDevice } from '../../context/DeviceContext';
+import { useToast } from '../../context/ToastContext';
 import { layout } from '../../design-system/layout';
-import { formatDate } from '../../utils/format';
-import { Hint } from '../common/Field';
+import { colors } from '../../design-system/tokens';
+import { useNow } from '../../hooks/useNow';
+import { useTripTime } from '../../hooks/useTripTime';
+import type { RouteEnd } from '../../navigation/routes';
+import { mapsLink } from '../../utils/mapsLink';
+import { countdownTo } from '../../utils/tripTime';
+import { Callout } from '../common/Callout';
+import { Icon } from '../common/Icon';
 import { TagRow } from '../common/Tag';
 import { Text } from '../common/Text';
+import { Touchable } from '../common/Touchable';
 import { RideHeading, StatusPill } from '../ride/RideHeading';
-import { RouteLines } from '../ride/RouteLines';
-import { occupantsOf } from '../ride/seating';
-import { SeatPlan } from '../ride/SeatPlan';
-import { detailTags } from '../ride/tags';
+import { EndMark, ROUTE_ENDS } from '../ride/RouteLines';
 import { RouteMap } from '../ride/RouteMap';
+import { detailTags } from '../ride/tags';
 
-/** Where and when the ride goes, and how full it is. */
-export const Overview = memo(function Overview({ ride }: { ride: Ride }): ReactNode {
-  const actor = useActor();
+function EndInMaps({ ride, end }: { ride: Ride; end: RouteEnd }): ReactNode {
+  const { links } = useDevice();
+  const toast = useToast();
+  const place = ride[end];
+  return (
+    <Touchable
+      aria-label={`Open the ${end} in maps: ${place.label}`}
+      onPress={() =>
+        links.open(mapsLink(place, Platform.OS)).catch(() => toast('No maps app could be opened'))
+      }
+      style={layout.row}
+    >
+      <EndMark end={end} />
+      <Text style={layout.fill}>{place.label}</Text>
+      <Icon name="directions" size={24} color={colors.accent} />
+    </Touchable>
+  );
+}
+
+/** Where and when the ride goes. */
+export function Overview({ ride, seats = 1 }: { ride: Ride; seats?: number }): ReactNode {
+  const when = useTripTime(ride.departAt, ride.timeZone);
+  const now = useNow();
+  const countdown = isWaiting(ride.status) && countdownTo(ride.departAt, now);
+  const awaitsConfirming = isAboard(ride.viewer) && !ride.viewerConfirmed && !hasEnded(ride.status);
   return (
     <>
       <RouteMap pickup={ride.pickup} destination={ride.destination} />
       <View style={[layout.card, layout.tightStack]}>
-        <RideHeading large departAt={ride.departAt} day={formatDate(ride.departAt)}>
-          <StatusPill status={ride.status} />
-        </RideHeading>
-        <RouteLines ride={ride} />
-        <TagRow tags={detailTags(ride)} />
+        <View>
+          <RideHeading large when={when} countdown={countdown || undefined}>
+            <StatusPill status={ride.status} />
+          </RideHeading>
+          {ROUTE_ENDS.map((end) => (
+            <EndInMaps key={end} ride={ride} end={end} />
+          ))}
+        </View>
+        <TagRow tags={detailTags(ride, seats)} />
         {ride.note !== '' && (
           <Text selectable color="textSoft">
-            “{ride.note}”
+            “{ride.note.split('\n').map(isolated).join('\n')}”
           </Text>
         )}
       </View>
-      <View style={[layout.card, layout.tightStack]}>
-        <View style={layout.row}>
-          <Text
-            variant="heading"
-            aria-live="polite"
-            style={layout.fill}
-          >{`${ride.seatsTaken}/${ride.capacity} seats`}</Text>
-          {isWaiting(ride.status) && <Hint>{`${freeSeats(ride) || 'None'} free`}</Hint>}
-        </View>
-        <SeatPlan
-          car={ride}
-          occupants={occupantsOf(ride, actor.id)}
-          hasDriver={ride.driver !== null || ride.status === 'driver_assigned'}
-          height={128}
+      {hasLapsed(ride) && (
+        <Callout tone="accent" message="This ride was closed because nobody marked it complete." />
+      )}
+      {awaitsConfirming && (
+        <Callout
+          tone="pink"
+          title="Waiting to be confirmed"
+          message="You are on this ride, and its passengers have your number. You get theirs once one of them confirms you, so expect a call."
         />
-      </View>
+      )}
     </>
   );
-});
+}

@@ -1,97 +1,115 @@
-import type { Contact, Ride } from '@seatfolk/core';
-import { memo, type ReactNode } from 'react';
+import {
+  hasEnded,
+  isolated,
+  type Driver,
+  type Participant,
+  type Person,
+  type Ride,
+} from '@seatfolk/core';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useActor } from '../../context/SessionContext';
 import { layout } from '../../design-system/layout';
-import { space } from '../../design-system/tokens';
-import { Avatar } from '../common/Avatar';
+import { colors, radius, space } from '../../design-system/tokens';
 import { Hint, SectionLabel } from '../common/Field';
-import { IconButton } from '../common/IconButton';
 import { Text } from '../common/Text';
-import { ContactButtons } from './ContactButtons';
-import type { Intent } from './intents';
-
-interface Person {
-  userId: string;
-  name: string;
-  detail: string;
-  contact?: Contact | null;
-}
+import { Touchable } from '../common/Touchable';
+import { ContactButtons } from '../people/ContactButtons';
+import { Identity } from '../people/Identity';
 
 interface Props {
-  /** Given when the viewer may remove people. */
-  onRemove?(intent: Intent): void;
+  ride: Ride;
+  onMeet(person: Person): void;
 }
 
 function PersonRow({
-  person: { userId, name, detail, contact },
-  onRemove,
-}: Props & { person: Person }): ReactNode {
+  ride,
+  person,
+  role,
+  onMeet,
+}: Props & { person: Person & Partial<Participant>; role: string }): ReactNode {
+  const { userId, name, contact, confirmed } = person;
   const isYou = useActor().id === userId;
+  const isAwaited = confirmed === false && !hasEnded(ride.status);
+  const identity = (
+    <Identity person={person}>
+      <Hint>{role}</Hint>
+      {isAwaited && (
+        <Text variant="smallStrong" color="pink">
+          Not confirmed yet
+        </Text>
+      )}
+    </Identity>
+  );
+  if (isYou) return identity;
   return (
     <View style={styles.person}>
-      <View style={[layout.row, styles.identity]}>
-        <Avatar name={name} isYou={isYou} />
-        <View style={layout.fill}>
-          <Text variant="strong" numberOfLines={2}>
-            {isYou ? 'You' : name}
-          </Text>
-          <Hint>{detail}</Hint>
-        </View>
-      </View>
-      {!isYou && (
-        <View style={layout.tightRow}>
-          {contact && <ContactButtons name={name} contact={contact} />}
-          {onRemove && (
-            <View style={styles.remove}>
-              <IconButton
-                icon="account-remove-outline"
-                color="textMuted"
-                label={`Remove ${name}`}
-                onPress={() => onRemove({ type: 'remove', userId, name })}
-              />
-            </View>
-          )}
-        </View>
-      )}
+      <Touchable
+        aria-label={`${name}, ${role}${isAwaited ? ', not confirmed yet' : ''}`}
+        onPress={() => onMeet({ userId, name })}
+        style={styles.identity}
+      >
+        {identity}
+      </Touchable>
+      {contact && <ContactButtons name={name} contact={contact} />}
     </View>
   );
 }
 
-function Group({
-  label,
-  people,
-  onRemove,
-}: Props & { label: string; people: Person[] }): ReactNode {
-  if (people.length === 0) return null;
+/** The plate comes first: it is what people look for at the kerb. */
+function Vehicle({ make, plate, seats }: Driver['vehicle']): ReactNode {
   return (
-    <View style={[layout.card, layout.tightStack]}>
-      <SectionLabel>{label}</SectionLabel>
-      {people.map((person) => (
-        <PersonRow key={person.userId} person={person} onRemove={onRemove} />
-      ))}
+    <View style={styles.vehicle}>
+      {plate !== null && (
+        <Text selectable variant="title" color="textOnLight" style={styles.plate}>
+          {plate}
+        </Text>
+      )}
+      <Text
+        variant="small"
+        color="textSoft"
+        style={layout.shrink}
+      >{`${isolated(make)} · ${seats} seats`}</Text>
     </View>
   );
 }
 
-export const People = memo(function People({ ride, onRemove }: Props & { ride: Ride }): ReactNode {
-  const drivers = (ride.driver ? [ride.driver] : []).map(({ vehicle, ...driver }) => ({
-    ...driver,
-    detail: [`${vehicle.make} · ${vehicle.seats} seats`, vehicle.plate].filter(Boolean).join('\n'),
-  }));
-  const members = ride.members.map((member) => ({
-    ...member,
-    detail: `${member.isCreator ? 'Creator · party' : 'Party'} of ${member.partySize}`,
-  }));
-  const leavers = ride.leavers.map((leaver) => ({ ...leaver, detail: 'Can join again' }));
+export function People(props: Props): ReactNode {
+  const { driver, members, leavers } = props.ride;
   return (
     <>
-      <Group label="Driver" people={drivers} onRemove={onRemove} />
-      <Group label="Passengers" people={members} onRemove={onRemove} />
-      {onRemove && <Group label="Left this ride" people={leavers} onRemove={onRemove} />}
+      {driver && (
+        <View style={CARD}>
+          <Vehicle {...driver.vehicle} />
+          <PersonRow person={driver} role="Driver" {...props} />
+        </View>
+      )}
+      {members.length > 0 && (
+        <View style={CARD}>
+          <SectionLabel>Passengers</SectionLabel>
+          {members.map((member) => (
+            <PersonRow
+              key={member.userId}
+              person={member}
+              role={`${member.isCreator ? 'Creator · party' : 'Party'} of ${member.partySize}`}
+              {...props}
+            />
+          ))}
+        </View>
+      )}
+      {leavers.length > 0 && (
+        <View style={CARD}>
+          <SectionLabel>Left this ride</SectionLabel>
+          {leavers.map((leaver) => (
+            <PersonRow key={leaver.userId} person={leaver} role="Gave up their seat" {...props} />
+          ))}
+        </View>
+      )}
     </>
   );
-});
+}
+
+const CARD = [layout.card, layout.tightStack];
 
 const styles = StyleSheet.create({
   // On a narrow phone the buttons drop below the name instead of squeezing it.
@@ -102,6 +120,15 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     gap: space.sm,
   },
-  identity: { flexGrow: 1, flexBasis: 140, minHeight: 48 },
-  remove: { marginLeft: -space.sm, marginRight: -space.md },
+  identity: { flexGrow: 1, flexShrink: 1, flexBasis: 140, justifyContent: 'center' },
+  vehicle: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
+  plate: {
+    maxWidth: '100%',
+    overflow: 'hidden',
+    borderRadius: radius.chip,
+    backgroundColor: colors.text,
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+    letterSpacing: 1,
+  },
 });

@@ -1,96 +1,108 @@
 import {
+  commitmentsIn,
   freeSeats,
   hasEnded,
+  holdsSeat,
   isWaiting,
   pickupOpensAt,
   whyNot,
+  whyTooBusy,
   type ActionName,
   type Ride,
 } from '@seatfolk/core';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useDevice } from '../../context/DeviceContext';
 import { useActor } from '../../context/SessionContext';
 import { space } from '../../design-system/tokens';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { formatClock, formatWeekday } from '../../utils/format';
+import { useNow } from '../../hooks/useNow';
+import { useOwnRides } from '../../hooks/useRides';
+import { useTripTime } from '../../hooks/useTripTime';
 import { Button, type ButtonProps } from '../common/Button';
 import { OfflineReason } from '../common/OfflineBanner';
 import { ActionBar } from '../common/Screen';
 import { Text } from '../common/Text';
 import type { Intent } from './intents';
+import { useSharing } from './useSharing';
 
-type Choice = Pick<ButtonProps, 'label' | 'kind' | 'disabled'> & {
-  type: Exclude<ActionName, 'edit' | 'remove'>;
-};
-
-const CHOICES: Choice[] = [
-  { type: 'cancel', label: 'Cancel ride', kind: 'danger' },
-  { type: 'leave', label: 'Leave', kind: 'danger' },
-  { type: 'withdraw', label: 'Withdraw', kind: 'danger' },
-  { type: 'party', label: 'Change seats', kind: 'secondary' },
-  { type: 'join', label: 'Join ride' },
-  { type: 'accept', label: 'Accept as driver' },
-  { type: 'pickup', label: 'Mark picked up' },
-  { type: 'complete', label: 'Complete' },
-];
+type BarAction = Exclude<ActionName, 'edit' | 'remove' | 'confirm' | 'party'>;
 
 interface Props {
   ride: Ride;
-  now: number;
+  /** The party that the person is finding seats for. */
+  seats?: number;
   onChoose(intent: Intent): void;
 }
 
-/** The actions that core's rules allow this person now. */
-export const RideButtons = memo(function RideButtons({ ride, now, onChoose }: Props): ReactNode {
+/** The actions that core's rules allow this person now, ending with the most useful one. */
+export function RideButtons({ ride, seats, onChoose }: Props): ReactNode {
   const { profile } = useActor();
-  const { uses24HourClock } = useDevice();
+  const now = useNow();
   const isOnline = useIsOnline();
+  const { hasSeatsToOffer, invite, sendDetails } = useSharing(ride);
+  const tooBusy = whyTooBusy(commitmentsIn(useOwnRides()));
+  const pickupOpens = useTripTime(pickupOpensAt(ride), ride.timeZone);
   if (hasEnded(ride.status)) return null;
 
   const may = (action: ActionName): boolean => whyNot(action, ride, profile, now) === null;
-  const choices = CHOICES.filter(({ type }) => may(type)).map((choice): Choice => {
-    if (choice.type !== 'join') return choice;
-    if (freeSeats(ride) === 0) return { ...choice, label: 'Ride is full', disabled: true };
-    return may('accept') ? { ...choice, kind: 'secondary' } : choice;
-  });
-  if (ride.viewer === 'driver' && isWaiting(ride.status) && !may('pickup')) {
-    const opens = pickupOpensAt(ride);
-    choices.push({
-      type: 'pickup',
-      label: `Pickup opens ${formatWeekday(opens)} ${formatClock(opens, uses24HourClock)}`,
-      disabled: true,
-    });
-  }
+  const asking = (
+    type: BarAction,
+    label: string,
+    kind?: ButtonProps['kind'],
+    isOff?: boolean,
+  ): ButtonProps | false =>
+    may(type) && {
+      label,
+      kind,
+      disabled: isOff || !isOnline,
+      onPress: () => onChoose(type === 'join' ? { type, seats } : { type }),
+    };
+  const isFull = freeSeats(ride) === 0;
+  const sharing: ButtonProps =
+    ride.viewer === 'creator' && hasSeatsToOffer
+      ? { label: 'Invite people', onPress: invite }
+      : { label: 'Send trip details', kind: 'secondary', onPress: sendDetails };
 
-  if (choices.length === 0) {
-    return (
-      <ActionBar>
-        <Text centred color="textSoft">
-          {whyNot('join', ride, profile, now)?.message}
-        </Text>
-      </ActionBar>
-    );
-  }
+  const buttons = [
+    asking('cancel', 'Cancel ride', 'danger'),
+    asking('leave', 'Leave', 'danger'),
+    asking('withdraw', 'Withdraw', 'danger'),
+    holdsSeat(ride.viewer) && sharing,
+    asking(
+      'join',
+      isFull ? 'Ride is full' : 'Join ride',
+      may('accept') ? 'secondary' : 'primary',
+      isFull,
+    ),
+    asking('accept', 'Accept as driver', 'primary', tooBusy !== null),
+    asking('pickup', 'Mark picked up'),
+    asking('complete', 'Complete'),
+  ].filter((button) => button !== false);
+
+  const isTooEarly = ride.viewer === 'driver' && isWaiting(ride.status) && !may('pickup');
+  const reason =
+    (buttons.length === 0 && whyNot('join', ride, profile, now)?.message) ||
+    (may('accept') && tooBusy?.message) ||
+    (isTooEarly && `Pickup opens: ${pickupOpens.day}, ${pickupOpens.time}`);
+
   return (
     <ActionBar>
-      <OfflineReason deed="join, leave or change a ride" />
+      {reason && (
+        <Text centred color="textSoft">
+          {reason}
+        </Text>
+      )}
+      {buttons.length > 0 && <OfflineReason deed="join, leave or change a ride" />}
       <View style={styles.row}>
-        {choices.map(({ type, disabled, ...button }) => (
-          <Button
-            key={type}
-            {...button}
-            disabled={disabled || !isOnline}
-            onPress={() => onChoose({ type })}
-            style={styles.button}
-          />
+        {buttons.map((button) => (
+          <Button key={button.label} {...button} style={styles.button} />
         ))}
       </View>
     </ActionBar>
   );
-});
+}
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap-reverse', gap: space.sm },
-  button: { flexGrow: 1, flexShrink: 1, minWidth: '46%' },
+  button: { flexGrow: 1, flexShrink: 1, flexBasis: '46%' },
 });

@@ -1,25 +1,35 @@
+import { isolated, TIMING, type Person, type Ride, type Terms } from '@seatfolk/core';
 import type { Question } from '../common/Confirm';
 
-export type SeatIntent = { type: 'join' | 'party'; partySize?: number };
-
+/** What a plain yes or no settles. */
 export type ConfirmedIntent =
-  | { type: 'leave' | 'cancel' | 'accept' | 'withdraw' | 'pickup' | 'complete' }
-  | { type: 'remove'; userId: string; name: string };
+  | { type: 'leave' | 'cancel' | 'withdraw' | 'pickup' | 'complete' }
+  | { type: 'accept'; seen?: Terms }
+  | ({ type: 'remove' } & Person);
 
 /** Something that the person has asked for, and has yet to confirm. */
-export type Intent = SeatIntent | ConfirmedIntent;
-
-export function isAboutSeats(intent: Intent): intent is SeatIntent {
-  return intent.type === 'join' || intent.type === 'party';
-}
+export type Intent =
+  | ConfirmedIntent
+  | { type: 'join'; seats?: number }
+  | { type: 'party' }
+  | ({ type: 'meet' } & Person)
+  | ({ type: 'block' } & Person);
 
 /** What is asked before an action, and what is said once it is `done`. */
-export function questionFor(intent: ConfirmedIntent): Question & { done: string } {
+export function questionFor(
+  intent: ConfirmedIntent,
+  ride: Ride,
+  now: number,
+): Question & { done: string } {
+  const sinceDeparture = now - Date.parse(ride.departAt);
   switch (intent.type) {
     case 'leave':
       return {
         title: 'Leave this ride?',
-        message: 'Your seats are freed for others. You can join again if there is still room.',
+        message:
+          sinceDeparture > 0
+            ? 'Its departure time has passed, so you cannot join it again.'
+            : 'Your seats are freed for others, and everyone on the ride is told.',
         yes: 'Leave ride',
         no: 'Stay',
         kind: 'danger',
@@ -36,12 +46,12 @@ export function questionFor(intent: ConfirmedIntent): Question & { done: string 
       };
     case 'remove':
       return {
-        title: `Remove ${intent.name}?`,
+        title: `Remove ${isolated(intent.name)}?`,
         message: 'They will not be able to join or drive this ride again.',
         yes: 'Remove',
         no: 'Keep',
         kind: 'danger',
-        done: `${intent.name} was removed`,
+        done: `${isolated(intent.name)} was removed`,
       };
     case 'accept':
       return {
@@ -56,7 +66,10 @@ export function questionFor(intent: ConfirmedIntent): Question & { done: string 
     case 'withdraw':
       return {
         title: 'Withdraw as driver?',
-        message: 'The passengers are told, and the ride goes back on the Driver Board.',
+        message:
+          sinceDeparture > TIMING.onBoardAfterDeparture
+            ? 'The passengers are told. It is too late for other drivers to be shown the ride.'
+            : 'The passengers are told, and the ride goes back on the Driver Board.',
         yes: 'Withdraw',
         no: 'Keep driving',
         kind: 'danger',

@@ -1,36 +1,40 @@
 import { useState, type ReactNode } from 'react';
-import { useController, useFormContext } from 'react-hook-form';
+import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { useDevice } from '../../context/DeviceContext';
 import { layout } from '../../design-system/layout';
 import { colors, radius, space } from '../../design-system/tokens';
-import { formatClock, formatDate } from '../../utils/format';
-import { FieldError, LockReason } from '../common/Field';
+import { useTripTime } from '../../hooks/useTripTime';
+import { FieldError, Hint, LockReason } from '../common/Field';
 import { Icon } from '../common/Icon';
+import { Marked } from '../common/Marked';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
-import { DateSheet, TimeSheet } from './DepartureSheets';
+import { DaySheet } from './DaySheet';
+import { TimeSheet } from './TimeSheet';
+import type { TripValues } from './tripValues';
 
-/** The date and time buttons for a form field that holds an ISO time. */
-export function DepartureField({ name, lock }: { name: string; lock?: string }): ReactNode {
-  const { uses24HourClock } = useDevice();
-  const { setValue } = useFormContext();
-  const { field, fieldState } = useController<Record<string, string>>({ name });
+/** The day and time buttons, on the pickup's clocks, for a form that holds `TripValues`. */
+export function DepartureField({ lock }: { lock?: string }): ReactNode {
+  const { setValue } = useFormContext<TripValues>();
+  const { field, fieldState } = useController<TripValues, 'departAt'>({ name: 'departAt' });
+  const timeZone = useWatch<TripValues, 'timeZone'>({ name: 'timeZone' });
+  const { day, clock, zone } = useTripTime(field.value, timeZone);
   const [open, setOpen] = useState<'Date' | 'Time' | null>(null);
-  const OpenSheet = open === 'Date' ? DateSheet : TimeSheet;
+  const OpenSheet = open === 'Date' ? DaySheet : TimeSheet;
 
   const parts = [
-    { part: 'Date', icon: 'calendar-blank-outline', shown: formatDate(field.value) },
-    { part: 'Time', icon: 'clock-outline', shown: formatClock(field.value, uses24HourClock) },
+    { part: 'Date', icon: 'calendar-blank-outline', shown: day },
+    { part: 'Time', icon: 'clock-outline', shown: clock },
   ] as const;
 
   function choose(time: string): void {
-    setValue(name, time, { shouldDirty: true, shouldValidate: true });
+    setValue('isTimeChosen', true);
+    setValue('departAt', time, { shouldDirty: true, shouldValidate: true });
     setOpen(null);
   }
 
   return (
-    <View style={layout.tightStack}>
+    <Marked isWrong={fieldState.invalid} style={layout.tightStack}>
       <View style={layout.tightRow}>
         {parts.map(({ part, icon, shown }) => (
           <Touchable
@@ -52,12 +56,18 @@ export function DepartureField({ name, lock }: { name: string; lock?: string }):
           </Touchable>
         ))}
       </View>
+      {zone && <Hint>{`In the pickup’s time zone, ${zone}, not your phone’s.`}</Hint>}
       <FieldError message={fieldState.error?.message} />
       <LockReason reason={lock} />
       {open && (
-        <OpenSheet value={new Date(field.value)} onChoose={choose} onClose={() => setOpen(null)} />
+        <OpenSheet
+          departAt={field.value}
+          timeZone={timeZone}
+          onChoose={choose}
+          onClose={() => setOpen(null)}
+        />
       )}
-    </View>
+    </Marked>
   );
 }
 

@@ -1,21 +1,19 @@
-import type { Match, SearchQuery } from '@seatfolk/core';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { layout } from '../../design-system/layout';
-import { useNow } from '../../hooks/useNow';
+import { useRidesFor } from '../../hooks/useRides';
+import type { Search } from '../../navigation/routes';
 import { Button } from '../common/Button';
 import { Sheet } from '../common/Sheet';
 import { Text } from '../common/Text';
-import { matchTags } from '../ride/tags';
+import { NearRidesRow } from '../ride/NearRidesRow';
 import { RideCard } from '../ride/RideCard';
+import { matchTags } from '../ride/tags';
 
-const MOST_SHOWN = 5;
 const NOT_GIRLS_ONLY = { label: 'Not girls only', tone: 'yellow' } as const;
 
 interface Props {
-  /** Best first. */
-  matches: Match[];
-  search: SearchQuery;
+  search: Search;
   wantedGirlsOnly: boolean;
   onJoin(rideId: string): void;
   onCreate(): void;
@@ -23,19 +21,23 @@ interface Props {
 }
 
 export function JoinInsteadSheet({
-  matches,
   search,
   wantedGirlsOnly,
   onJoin,
   onCreate,
   onClose,
 }: Props): ReactNode {
-  const now = useNow();
-  const [chosenId, setChosenId] = useState(matches[0]?.id ?? '');
-  const isOnlyOne = matches.length === 1;
+  const { rides, withDriver, near } = useRidesFor(search);
+  const matches = [...rides, ...withDriver];
+  const [showsNear, setShowsNear] = useState(matches.length === 0);
+  const shown = showsNear ? [...matches, ...near] : matches;
+  const [chosenId, setChosenId] = useState(shown[0]?.id);
+  const chosen = shown.find(({ id }) => id === chosenId);
+  const isOnlyOne = shown.length === 1;
+
   const buttons = (
     <>
-      <Button label="Join instead" onPress={() => onJoin(chosenId)} />
+      <Button label="Join instead" disabled={!chosen} onPress={() => chosen && onJoin(chosen.id)} />
       <Button label="Create my own ride" kind="secondary" onPress={onCreate} />
     </>
   );
@@ -46,24 +48,27 @@ export function JoinInsteadSheet({
       onClose={onClose}
     >
       <Text color="textSoft">
-        {isOnlyOne ? 'It' : 'Each'} has room for{' '}
-        {search.seats === 1 ? 'you' : `your party of ${search.seats}`}.
+        {shown.length === 0
+          ? 'Those seats have just gone.'
+          : `${isOnlyOne ? 'It' : 'Each'} has room for ${search.seats === 1 ? 'you' : `your party of ${search.seats}`}.`}
       </Text>
       <View role="radiogroup" aria-label="Matching rides" style={layout.tightStack}>
-        {matches.slice(0, MOST_SHOWN).map((match) => (
+        {shown.map((ride) => (
           <RideCard
-            key={match.id}
-            ride={match}
+            key={ride.id}
+            ride={ride}
             tags={[
-              ...matchTags(match, search),
-              ...(wantedGirlsOnly && !match.girlsOnly ? [NOT_GIRLS_ONLY] : []),
+              ...matchTags(ride, search),
+              ...(wantedGirlsOnly && !ride.girlsOnly ? [NOT_GIRLS_ONLY] : []),
             ]}
-            now={now}
-            chosen={match.id === chosenId}
-            onPress={() => setChosenId(match.id)}
+            chosen={ride === chosen}
+            onPress={() => setChosenId(ride.id)}
           />
         ))}
       </View>
+      {!showsNear && near.length > 0 && (
+        <NearRidesRow count={near.length} onPress={() => setShowsNear(true)} />
+      )}
     </Sheet>
   );
 }

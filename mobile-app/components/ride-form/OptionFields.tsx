@@ -1,9 +1,15 @@
-import { codePointCount, LIMITS, mayRideGirlsOnly, type PlanLocks } from '@seatfolk/core';
+import {
+  codePointCount,
+  currencySign,
+  LIMITS,
+  mayRideGirlsOnly,
+  type PlanLocks,
+} from '@seatfolk/core';
 import type { ReactNode } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { useActor } from '../../context/SessionContext';
-import { Hint } from '../common/Field';
+import { Hint, LockReason } from '../common/Field';
 import { RowCard, SwitchRow } from '../common/Rows';
 import { Text } from '../common/Text';
 import { FormTextField } from '../common/TextField';
@@ -23,7 +29,7 @@ export function OptionFields({ locks }: { locks: PlanLocks }): ReactNode {
         <SwitchRow
           icon="steering"
           title="Needs a driver"
-          detail={locks.needsDriver ?? 'A driver accepts it and takes one seat'}
+          detail={locks.needsDriver ?? 'Turn this off if you will book a cab yourself'}
           disabled={locks.needsDriver !== undefined}
           value={needsDriver}
           onChange={(value) => setValue('needsDriver', value, { shouldDirty: true })}
@@ -42,11 +48,29 @@ export function OptionFields({ locks }: { locks: PlanLocks }): ReactNode {
       </RowCard>
       {girlsOnly && (
         <Hint>
-          Only women can join. Gender and the driver role are self-declared, and drivers of any
-          gender see a ride that needs one.
+          Only women can join, and drivers of any gender see a ride that needs one. Both are
+          self-declared, so nobody gets a passenger’s number until you confirm them.
         </Hint>
       )}
       <WomenOnlyWarning girlsOnly={girlsOnly} partySize={partySize} />
+    </>
+  );
+}
+
+export function FareField({ lock }: { lock?: string }): ReactNode {
+  const currency = useWatch<RideValues, 'currency'>({ name: 'currency' });
+  if (!currency) return null;
+  return (
+    <>
+      <FormTextField
+        name="fare.amount"
+        label="Fare (optional)"
+        placeholder={currencySign(currency)}
+        hint={`Your estimate for the whole cab, in ${currency}. You settle it among yourselves.`}
+        inputMode="numeric"
+        disabled={lock !== undefined}
+      />
+      <LockReason reason={lock} />
     </>
   );
 }
@@ -60,7 +84,6 @@ export function NoteField(): ReactNode {
         label="Note (optional)"
         placeholder="Luggage, or where to meet"
         multiline
-        contentStyle={styles.note}
       />
       <Text
         variant="small"
@@ -74,6 +97,5 @@ export function NoteField(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  note: { minHeight: 96, textAlignVertical: 'top' },
   counter: { position: 'absolute', top: 0, right: 0 },
 });

@@ -1,44 +1,42 @@
 import { departureProblem, type PlanLocks, type Ride } from '@seatfolk/core';
-import { memo, useEffect, useRef, type ReactNode } from 'react';
-import { useFormContext, useFormState, useWatch } from 'react-hook-form';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
 import { Keyboard, type ScrollView } from 'react-native';
 import { useNow } from '../../hooks/useNow';
 import { useStack } from '../../navigation/routes';
-import { Body } from '../common/Screen';
+import { FormBody } from '../common/Form';
 import { OverlapWarning } from '../ride/RideWarnings';
 import { DepartureField } from './DepartureField';
-import { NoteField, OptionFields } from './OptionFields';
+import { FareField, NoteField, OptionFields } from './OptionFields';
 import { RouteFields } from './RouteFields';
 import { SeatFields } from './SeatFields';
 import type { RideValues } from './useRideForm';
 
 function Departure({ lock }: { lock?: string }): ReactNode {
-  const { control, trigger } = useFormContext<RideValues>();
+  const { control, trigger, getFieldState } = useFormContext<RideValues>();
   const [rideId, departAt] = useWatch({ control, name: ['id', 'departAt'] });
   // A time that was fine can come too close while the form stays open.
   const problem = departureProblem(departAt, useNow());
-  useEffect(() => void (problem && trigger('departAt')), [problem, trigger]);
+  useEffect(() => {
+    if (problem || getFieldState('departAt').invalid) void trigger('departAt');
+  }, [problem, trigger, getFieldState]);
   return (
     <>
-      <DepartureField name="departAt" lock={lock} />
-      <OverlapWarning rideId={rideId} departAt={departAt} />
+      <DepartureField lock={lock} />
+      <OverlapWarning departAt={departAt} besides={[rideId]} />
     </>
   );
 }
 
-/** Scrolls to an error, or to the note, when it would be out of sight. */
-function FormBody({ children }: { children: ReactNode }): ReactNode {
-  const body = useRef<ScrollView>(null);
-  const { errors, submitCount } = useFormState<RideValues>();
-  const isWrongAtTop = Boolean(errors.pickup ?? errors.destination ?? errors.departAt);
-  const isWrongAtEnd = errors.note !== undefined;
-  useEffect(() => {
-    if (submitCount === 0) return;
-    if (isWrongAtTop) body.current?.scrollTo({ y: 0 });
-    else if (isWrongAtEnd) body.current?.scrollToEnd();
-  }, [submitCount, isWrongAtTop, isWrongAtEnd]);
-  // iOS leaves a multiline field under the keyboard, and the note is the only one to type in.
+export interface RideFieldsProps {
+  editing?: Ride;
+  locks?: PlanLocks;
+}
+
+export function RideFields({ editing, locks = {} }: RideFieldsProps): ReactNode {
   const navigation = useStack();
+  const body = useRef<ScrollView>(null);
+  // iOS leaves a multiline field under the keyboard, and the only fields to type in are the last.
   useEffect(() => {
     const listener = Keyboard.addListener(
       'keyboardDidShow',
@@ -47,25 +45,14 @@ function FormBody({ children }: { children: ReactNode }): ReactNode {
     return () => listener.remove();
   }, [navigation]);
 
-  return <Body ref={body}>{children}</Body>;
-}
-
-export interface RideFieldsProps {
-  editing?: Ride;
-  locks?: PlanLocks;
-}
-
-export const RideFields = memo(function RideFields({
-  editing,
-  locks = {},
-}: RideFieldsProps): ReactNode {
   return (
-    <FormBody>
+    <FormBody ref={body}>
       <RouteFields lock={locks.pickup} />
       <Departure lock={locks.departAt} />
       <SeatFields editing={editing} lock={locks.carSize} />
       <OptionFields locks={locks} />
+      <FareField lock={locks.fare} />
       <NoteField />
     </FormBody>
   );
-});
+}

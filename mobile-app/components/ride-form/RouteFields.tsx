@@ -1,9 +1,9 @@
 import { useRoute, type RouteProp } from '@react-navigation/native';
 import type { Place } from '@seatfolk/core';
-import { useCallback, useDeferredValue, useEffect, type ReactNode } from 'react';
+import { useEffectEvent, useLayoutEffect, type ReactNode } from 'react';
 import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { usePlaceService } from '../../context/DeviceContext';
+import { useDevice } from '../../context/DeviceContext';
 import { layout } from '../../design-system/layout';
 import { space } from '../../design-system/tokens';
 import { useLocator } from '../../hooks/useLocation';
@@ -13,33 +13,32 @@ import {
   type RouteEnd,
   type StackRoutes,
 } from '../../navigation/routes';
-import { pinAt } from '../../utils/pins';
+import { placeAt } from '../../utils/pins';
 import { FieldError, LockReason } from '../common/Field';
 import { IconButton } from '../common/IconButton';
+import { Marked } from '../common/Marked';
 import { RowCard } from '../common/Rows';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 import { END_NAMES, EndMark, ROUTE_ENDS } from '../ride/RouteLines';
 import { RouteMap } from '../ride/RouteMap';
+import { startingFrom, type TripValues } from './tripValues';
 
-export type RouteValues = Record<RouteEnd, Place | null>;
-
-const SETTLE_MS = 300;
 const PROMPTS: Record<RouteEnd, string> = { pickup: 'Where from?', destination: 'Where to?' };
 
 interface EndRowProps {
   end: RouteEnd;
   locked: boolean;
   problem?: string | null;
-  children?: ReactNode;
+  children: ReactNode;
   onPress(): void;
 }
 
 function EndRow({ end, locked, problem, children, onPress }: EndRowProps): ReactNode {
-  const { field, fieldState } = useController<RouteValues, RouteEnd>({ name: end });
+  const { field, fieldState } = useController<TripValues, RouteEnd>({ name: end });
   const shown = field.value?.label ?? PROMPTS[end];
   return (
-    <View style={styles.end}>
+    <Marked isWrong={fieldState.invalid} style={styles.end}>
       <View style={layout.tightRow}>
         <Touchable
           aria-label={`${END_NAMES[end]}: ${shown}`}
@@ -57,48 +56,44 @@ function EndRow({ end, locked, problem, children, onPress }: EndRowProps): React
             </Text>
           </View>
         </Touchable>
-        <View style={styles.accessory}>{children}</View>
+        {!locked && <View style={styles.accessory}>{children}</View>}
       </View>
-      <FieldError message={(field.value ? null : problem) ?? fieldState.error?.message} />
-    </View>
+      <FieldError message={problem ?? fieldState.error?.message} />
+    </Marked>
   );
 }
 
-/** The map and the two places, for any form that has a `pickup` and a `destination`. */
+/** The map and the two places, for a form that holds `TripValues`. */
 export function RouteFields({ lock }: { lock?: string }): ReactNode {
   const navigation = useStack();
-  const screen = useRoute<RouteProp<StackRoutes, PlaceRequest['returnTo']>>();
-  const placeService = usePlaceService();
-  const { setValue, getValues, trigger } = useFormContext<RouteValues>();
-  const [pickup, destination] = useWatch<RouteValues, typeof ROUTE_ENDS>({ name: ROUTE_ENDS });
+  const device = useDevice();
+  const { name: returnTo, params } = useRoute<RouteProp<StackRoutes, PlaceRequest['returnTo']>>();
+  const { setValue, getValues, trigger } = useFormContext<TripValues>();
+  const [pickup, destination] = useWatch<TripValues, typeof ROUTE_ENDS>({ name: ROUTE_ENDS });
 
-  const setPlace = useCallback(
-    (end: RouteEnd, place: Place) => {
-      setValue(end, place, { shouldDirty: true });
-      void trigger(ROUTE_ENDS.filter((chosen) => getValues(chosen)));
-    },
-    [setValue, getValues, trigger],
-  );
-  const picked = useDeferredValue(screen.params?.picked);
-  useEffect(() => picked && setPlace(picked.end, picked.place), [picked, setPlace]);
+  function change(values: Partial<TripValues>): void {
+    for (const [name, value] of Object.entries(values))
+      setValue(name as keyof TripValues, value, { shouldDirty: true });
+    void trigger(ROUTE_ENDS.filter((chosen) => getValues(chosen)));
+  }
+  const setPlace = (end: RouteEnd, place: Place): void =>
+    change(end === 'pickup' ? startingFrom(place, getValues(), device) : { destination: place });
+  const swap = (): void =>
+    change({ ...startingFrom(destination, getValues(), device), destination: pickup });
 
-  // Once the form has settled. A failure shows itself at the first keystroke.
-  useEffect(() => {
-    const timer = setTimeout(() => placeService.prepare().catch(() => {}), SETTLE_MS);
-    return () => clearTimeout(timer);
-  }, [placeService]);
+  const picked = params?.picked;
+  const takePicked = useEffectEvent(setPlace);
+  useLayoutEffect(() => picked && takePicked(picked.end, picked.place), [picked]);
 
-  const locator = useLocator('Type your pickup instead.', async (point) =>
-    setPlace('pickup', await pinAt(point, placeService)),
+  // A search only uses the position. A ride shows it to others, so it is confirmed and named first.
+  const locator = useLocator('Type your pickup instead.', (located) =>
+    returnTo === 'Search'
+      ? setPlace('pickup', placeAt(located))
+      : navigation.navigate('MapPicker', { end: 'pickup', returnTo, located }),
   );
 
   function pick(end: RouteEnd, current: Place | null, otherEnd: Place | null): void {
-    navigation.navigate('PlacePicker', {
-      end,
-      current,
-      near: otherEnd ?? current,
-      returnTo: screen.name,
-    });
+    navigation.navigate('PlacePicker', { end, current, near: otherEnd ?? current, returnTo });
   }
 
   const locked = lock !== undefined;
@@ -112,21 +107,26 @@ export function RouteFields({ lock }: { lock?: string }): ReactNode {
           problem={locator.problem}
           onPress={() => pick('pickup', pickup, destination)}
         >
-          {!locked && (
-            <IconButton
-              icon="crosshairs-gps"
-              label="Use my location"
-              color="accent"
-              busy={locator.isLocating}
-              onPress={locator.locate}
-            />
-          )}
+          <IconButton
+            icon="crosshairs-gps"
+            label="Use my location"
+            color="accent"
+            busy={locator.isLocating}
+            onPress={locator.locate}
+          />
         </EndRow>
         <EndRow
           end="destination"
           locked={locked}
           onPress={() => pick('destination', destination, pickup)}
-        />
+        >
+          <IconButton
+            icon="swap-vertical"
+            label="Swap pickup and destination"
+            color="accent"
+            onPress={swap}
+          />
+        </EndRow>
       </RowCard>
       <LockReason reason={lock} />
     </>

@@ -1,13 +1,20 @@
-import { capacityOf, capacityProblem, type Car, type Ride } from '@seatfolk/core';
+import {
+  capacityOf,
+  capacityProblem,
+  mayRideGirlsOnly,
+  plural,
+  type Car,
+  type Ride,
+} from '@seatfolk/core';
 import type { ReactNode } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { useActor } from '../../context/SessionContext';
 import { layout } from '../../design-system/layout';
-import { plural } from '../../utils/format';
 import { Button } from '../common/Button';
-import { Field, Hint, LockReason } from '../common/Field';
 import { Callout } from '../common/Callout';
+import { Field, Hint, LockReason } from '../common/Field';
+import { Marked } from '../common/Marked';
 import { Text } from '../common/Text';
 import { PartyTiles } from '../ride/PartyTiles';
 import { anonymousParty, occupantsOf } from '../ride/seating';
@@ -51,18 +58,20 @@ export function SeatFields({ editing, lock }: { editing?: Ride; lock?: string })
         <LockReason reason={lock} />
       </Field>
       {tooMany && (
-        <Callout
-          tone="yellow"
-          title={editing ? 'Your passengers do not fit' : 'Your party does not fit'}
-          message={sevenSeaterFits ? tooMany : `${tooMany} ${advice}`}
-        >
-          {sevenSeaterFits && (
-            <Button
-              label="Use the 7-seater"
-              onPress={() => setValue('carSize', 7, { shouldDirty: true })}
-            />
-          )}
-        </Callout>
+        <Marked isWrong>
+          <Callout
+            tone="yellow"
+            title={editing ? 'Your passengers do not fit' : 'Your party does not fit'}
+            message={sevenSeaterFits ? tooMany : `${tooMany} ${advice}`}
+          >
+            {sevenSeaterFits && (
+              <Button
+                label="Use the 7-seater"
+                onPress={() => setValue('carSize', 7, { shouldDirty: true })}
+              />
+            )}
+          </Callout>
+        </Marked>
       )}
       {!editing && (
         <PartyTiles
@@ -77,9 +86,11 @@ export function SeatFields({ editing, lock }: { editing?: Ride; lock?: string })
   );
 }
 
-/** The pinned bar's account of the seats. */
+/** The pinned bar's account of the seats, and of who may take them. */
 export function SeatsToShare({ editing }: { editing?: Ride }): ReactNode {
   const { car, people } = useSeating(editing);
+  const girlsOnly = useWatch<RideValues, 'girlsOnly'>({ name: 'girlsOnly' });
+  const mayChoose = mayRideGirlsOnly(useActor().profile);
   const capacity = capacityOf(car);
   const spare = capacity - people;
   const sharing = spare === 0 ? 'No seats to share' : `${plural(spare, 'seat')} to share`;
@@ -90,6 +101,12 @@ export function SeatsToShare({ editing }: { editing?: Ride }): ReactNode {
         {spare < 0 ? `${plural(-spare, 'seat')} short` : sharing}
       </Text>
       <Hint>{spare < 0 ? `${people} people, ${capacity} seats` : held}</Hint>
+      {mayChoose && (
+        <Text
+          variant="small"
+          color={girlsOnly ? 'pink' : 'textMuted'}
+        >{`Girls only is ${girlsOnly ? 'on' : 'off'}`}</Text>
+      )}
     </View>
   );
 }

@@ -1,28 +1,30 @@
-import type { Place, SearchQuery } from '@seatfolk/core';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { radius, space } from '../../design-system/tokens';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { useStack } from '../../navigation/routes';
+import { useStack, type Search } from '../../navigation/routes';
+import { serverNow } from '../../services/clock';
+import { draftFor } from '../../utils/rideDrafts';
 import { Button } from '../common/Button';
 
 interface Props {
-  label?: string;
   /** A search to fill the form in from. */
-  from?: SearchQuery<Place>;
+  from?: Search;
   floating?: boolean;
 }
 
-export function CreateButton({ label = 'Create ride', from, floating }: Props): ReactNode {
+export function CreateButton({ from, floating }: Props): ReactNode {
   const navigation = useStack();
   const isOnline = useIsOnline();
   return (
     <Button
-      label={label}
+      label="Create ride"
       icon="plus"
       disabled={!isOnline}
       style={floating && styles.floating}
-      onPress={() => navigation.navigate('CreateRide', { from })}
+      onPress={() =>
+        navigation.navigate('CreateRide', { draft: from && draftFor(from, serverNow()) })
+      }
     />
   );
 }
@@ -33,5 +35,6 @@ const styles = StyleSheet.create({
     right: space.base,
     bottom: space.md,
     borderRadius: radius.card,
+    paddingHorizontal: space.lg,
   },
 });

@@ -1,9 +1,8 @@
 import { freeSeats, type Ride, type RideStatus } from '@seatfolk/core';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useDevice } from '../../context/DeviceContext';
 import { colors, radius, space, tintOf } from '../../design-system/tokens';
-import { formatClock } from '../../utils/format';
+import type { TripTime } from '../../utils/tripTime';
 import { Text } from '../common/Text';
 import { STATUS_TAGS } from './tags';
 
@@ -34,21 +33,21 @@ export function SeatPips({ ride }: { ride: Ride }): ReactNode {
 }
 
 interface Props {
-  departAt: string;
-  day: string;
+  when: TripTime;
+  /** Stands in the place of the day. */
+  countdown?: string;
   large?: boolean;
   /** What stands in the corner. */
   children: ReactNode;
 }
 
-export function RideHeading({ departAt, day, large, children }: Props): ReactNode {
-  const { uses24HourClock } = useDevice();
+export function RideHeading({ when, countdown, large, children }: Props): ReactNode {
   return (
     <View style={styles.heading}>
       <View style={styles.when}>
-        <Text variant={large ? 'title' : 'heading'}>{formatClock(departAt, uses24HourClock)}</Text>
+        <Text variant={large ? 'title' : 'heading'}>{when.clock}</Text>
         <Text variant="small" color="textMuted">
-          {day}
+          {[when.zone, countdown ?? when.day].filter(Boolean).join(' · ')}
         </Text>
       </View>
       {children}

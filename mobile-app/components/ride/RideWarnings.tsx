@@ -1,32 +1,34 @@
-import { TIMING } from '@seatfolk/core';
+import { isolated, spanInWords, TIMING, type Ride } from '@seatfolk/core';
 import type { ReactNode } from 'react';
-import { useDevice } from '../../context/DeviceContext';
-import { useCommitments } from '../../hooks/useRides';
-import { formatClock } from '../../utils/format';
+import { useOwnRides } from '../../hooks/useRides';
+import { useTripTime } from '../../hooks/useTripTime';
 import { Callout } from '../common/Callout';
 
-/** Points out another ride of the person's at about the same time. */
-export function OverlapWarning({
-  rideId,
-  departAt,
-}: {
-  rideId: string;
-  departAt: string;
-}): ReactNode {
-  const { uses24HourClock } = useDevice();
-  const other = useCommitments().find(
-    (ride) =>
-      ride.id !== rideId &&
-      Math.abs(Date.parse(ride.departAt) - Date.parse(departAt)) <= TIMING.overlapWarning,
-  );
-  if (!other) return null;
+function Overlap({ ride }: { ride: Ride }): ReactNode {
+  const { time } = useTripTime(ride.departAt, ride.timeZone);
   return (
     <Callout
       tone="yellow"
-      title="You have another ride within an hour"
-      message={`It leaves at ${formatClock(other.departAt, uses24HourClock)} for ${other.destination.label}.`}
+      title={`You have another ride within ${spanInWords(TIMING.overlapWarning)}`}
+      message={`It leaves at ${time} for ${isolated(ride.destination.label)}.`}
     />
   );
+}
+
+/** Points out a ride of the person's, other than these, at about the same time. */
+export function OverlapWarning({
+  departAt,
+  besides,
+}: {
+  departAt: string;
+  besides: (string | undefined)[];
+}): ReactNode {
+  const other = useOwnRides().find(
+    (ride) =>
+      !besides.includes(ride.id) &&
+      Math.abs(Date.parse(ride.departAt) - Date.parse(departAt)) <= TIMING.overlapWarning,
+  );
+  return other && <Overlap ride={other} />;
 }
 
 export function WomenOnlyWarning({

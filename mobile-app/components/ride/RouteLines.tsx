@@ -14,13 +14,13 @@ export function EndMark({ end }: { end: RouteEnd }): ReactNode {
   return <View style={styles[end]} />;
 }
 
-export function RouteLines({ ride, lines }: { ride: Ride; lines?: number }): ReactNode {
+export function RouteLines({ ride }: { ride: Ride }): ReactNode {
   return (
     <View style={styles.lines}>
       {ROUTE_ENDS.map((end) => (
         <View key={end} style={layout.row}>
           <EndMark end={end} />
-          <Text numberOfLines={lines} style={layout.fill}>
+          <Text numberOfLines={1} style={layout.fill}>
             {ride[end].label}
           </Text>
         </View>

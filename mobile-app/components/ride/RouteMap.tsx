@@ -1,5 +1,5 @@
 import { metersBetween } from '@seatfolk/core';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDevice } from '../../context/DeviceContext';
 import { colors, radius, space } from '../../design-system/tokens';
@@ -10,11 +10,7 @@ import { Text } from '../common/Text';
 
 type Props = MapRoute & Pick<MapProps, 'otherRoutes'>;
 
-export const RouteMap = memo(function RouteMap({
-  pickup,
-  destination,
-  otherRoutes,
-}: Props): ReactNode {
+export function RouteMap({ pickup, destination, otherRoutes }: Props): ReactNode {
   const device = useDevice();
   const others = otherRoutes?.flatMap((route) => [route.pickup, route.destination]) ?? [];
   return (
@@ -31,7 +27,7 @@ export const RouteMap = memo(function RouteMap({
       )}
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   frame: {

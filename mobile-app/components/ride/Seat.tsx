@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { G, Path, Rect, Text } from 'react-native-svg';
 import { colors, fontFamily } from '../../design-system/tokens';
 import type { Occupant } from './seating';
@@ -36,15 +36,7 @@ function Emblem({ use }: { use: SeatUse }): ReactNode {
 }
 
 /** A cushion with its backrest, facing left. */
-export const Seat = memo(function Seat({
-  x,
-  y,
-  use,
-}: {
-  x: number;
-  y: number;
-  use: SeatUse;
-}): ReactNode {
+export function Seat({ x, y, use }: { x: number; y: number; use: SeatUse }): ReactNode {
   const fill = fillOf(use);
   return (
     <G transform={`translate(${x} ${y})`}>
@@ -61,4 +53,4 @@ export const Seat = memo(function Seat({
       <Emblem use={use} />
     </G>
   );
-});
+}

@@ -6,8 +6,8 @@ import { Loaded } from '../common/Loaded';
 import { OfflineReason } from '../common/OfflineBanner';
 import { StateMessage, type StateMessageProps } from '../common/StateMessage';
 import { CreateButton } from './CreateButton';
-import { ownRideTags } from './tags';
 import { RideList } from './RideList';
+import { ownRideTags } from './tags';
 
 const WHEN_EMPTY: Record<Segment, StateMessageProps> = {
   created: {

@@ -1,4 +1,5 @@
 import type {
+  Match,
   Matches,
   NewRide,
   Page,
@@ -15,9 +16,15 @@ export interface RidesApi {
   read(rideId: string): Promise<Ride | null>;
   create(ride: NewRide): Promise<Ride>;
   act(rideId: string, action: RideAction): Promise<Ride>;
-  search(query: SearchQuery, timeout?: number): Promise<Matches>;
+  search(query: SearchQuery): Promise<Matches>;
+  near(query: SearchQuery): Promise<Match[]>;
   mine(segment: Segment, cursor: string | null): Promise<Page>;
   driverBoard(near: Point | null, cursor: string | null): Promise<Page>;
+}
+
+function paramsOf({ pickup, destination, time, seats }: SearchQuery): object {
+  const from = { pickupLat: pickup.lat, pickupLon: pickup.lon };
+  return { ...from, destLat: destination.lat, destLon: destination.lon, time, seats };
 }
 
 export function ridesApi(send: Send): RidesApi {
@@ -33,30 +40,22 @@ export function ridesApi(send: Send): RidesApi {
       switch (action.type) {
         case 'join':
         case 'party':
-          return send('POST', `${ride}/${action.type}`, { data: { partySize: action.partySize } });
+          return send('POST', `${ride}/${action.type}`, { data: action });
         case 'edit':
           return send('PATCH', ride, { data: action.plan });
         case 'remove':
-          return send('POST', `${ride}/members/${action.userId}/remove`);
+        case 'confirm':
+          return send('POST', `${ride}/members/${action.userId}/${action.type}`);
         case 'accept':
         case 'withdraw':
-          return send('POST', `${ride}/driver/${action.type}`);
+          return send('POST', `${ride}/driver/${action.type}`, { data: action });
         default:
           return send('POST', `${ride}/${action.type}`);
       }
     },
-    search: ({ pickup, destination, time, seats }, timeout) =>
-      send('GET', '/rides/search', {
-        timeout,
-        params: {
-          pickupLat: pickup.lat,
-          pickupLon: pickup.lon,
-          destLat: destination.lat,
-          destLon: destination.lon,
-          time,
-          seats,
-        },
-      }),
+    search: (query) => send('GET', '/rides/search', { params: paramsOf(query) }),
+    near: async (query) =>
+      (await send<{ rides: Match[] }>('GET', '/rides/nearby', { params: paramsOf(query) })).rides,
     mine: (segment, cursor) => send('GET', '/me/rides', { params: { segment, cursor } }),
     driverBoard: (near, cursor) =>
       send('GET', '/rides/driver-board', { params: { ...near, cursor } }),

@@ -8,12 +8,13 @@ import {
 import type { KeyValueStore } from '../../device/types';
 import { outcomeIsUnknown } from '../api/client';
 import { STORAGE_KEYS } from '../personalStorage';
+import { CACHE_FORMAT, readCache } from './formats';
 import { keys } from './keys';
 
 const KEPT_MS = 7 * DAY;
 
-/** Raise it when the shape of a cached reply changes: older caches are then dropped. */
-const CACHE_FORMAT = '1';
+/** New rides announce themselves to few, and a server that crashes can take an event with it. */
+export const POLL_MS = 30_000;
 
 export function createQueryClient(): QueryClient {
   return new QueryClient({
@@ -35,6 +36,7 @@ export function persistenceIn(
     persister: createAsyncStoragePersister({
       storage,
       key: STORAGE_KEYS.cache,
+      deserialize: readCache,
       retry: removeOldestQuery,
     }),
     maxAge: KEPT_MS,
@@ -42,7 +44,7 @@ export function persistenceIn(
     dehydrateOptions: {
       // Unlike the default, this keeps rides whose last refresh failed: offline needs them most.
       shouldDehydrateQuery: (query) =>
-        matchQuery({ queryKey: keys.rides }, query) &&
+        [keys.rides, keys.updates].some((queryKey) => matchQuery({ queryKey }, query)) &&
         query.state.dataUpdatedAt > Date.now() - KEPT_MS,
     },
   };

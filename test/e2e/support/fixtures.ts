@@ -1,6 +1,6 @@
 import {
-  test as base,
   expect,
+  test as base,
   type BrowserContext,
   type BrowserContextOptions,
   type Page,
@@ -51,6 +51,8 @@ interface OpenOptions extends BrowserContextOptions {
 }
 
 interface Fixtures {
+  /** The server's. It runs like the real one, from wherever it is set. */
+  clock: { now(): number; set(time: string): void };
   site: Site;
   api: ReturnType<typeof apiOf>;
   /** Opens the app in a browser of its own, signed in unless `login` is null. */
@@ -59,11 +61,19 @@ interface Fixtures {
 
 export const test = base.extend<Fixtures>({
   // eslint-disable-next-line no-empty-pattern -- Playwright reads what a fixture needs from it.
-  async site({}, provide) {
+  async clock({}, provide) {
+    let ahead = 0;
+    await provide({
+      now: () => Date.now() + ahead,
+      set: (time) => void (ahead = Date.parse(time) - Date.now()),
+    });
+  },
+
+  async site({ clock }, provide) {
     const database = await createThrowawayDatabase();
     const site = await servePreview(APP_FOLDER, {
       storage: { databaseUrl: database.url },
-      parts: { logger: createLogger('error') },
+      parts: { logger: createLogger('error'), clock: clock.now },
     });
     await provide(site);
     await site.stop();
@@ -113,3 +123,5 @@ export const WIDE_WINDOW = { viewport: { width: 1280, height: 900 } };
 export function latestCode({ stack }: Site) {
   return /\d{6}/.exec(stack.mailbox.mail.at(-1)?.text ?? '')?.[0] ?? '';
 }
+
+export const CLIPBOARD = { permissions: ['clipboard-read', 'clipboard-write'] };

@@ -3,6 +3,13 @@ import { expect, type Page } from '@playwright/test';
 type Role = Parameters<Page['getByRole']>[0];
 type Words = string | RegExp;
 
+/** The whole text, with or without the invisible marks that isolate what people typed. */
+function exactly(words: Words) {
+  if (typeof words !== 'string') return words;
+  const characters = [...words].map((character) => character.replace(/[\\^$.*+?()[\]{}|]/, '\\$&'));
+  return new RegExp(['^', ...characters, '$'].join('[\u2068\u2069]*'));
+}
+
 /** One person's app, driven as they would drive it: by what the screen says. */
 export class Phone {
   readonly page: Page;
@@ -21,7 +28,7 @@ export class Phone {
   }
 
   text(words: Words) {
-    return this.page.getByText(words, { exact: true }).filter({ visible: true });
+    return this.page.getByText(exactly(words)).filter({ visible: true });
   }
 
   tap(name: Words) {
@@ -64,14 +71,18 @@ export class Phone {
 
   async pickCampusToAirport() {
     await this.pickPlace('Pickup', 'iisc', /^Indian Institute of Science/);
-    await this.pickPlace('Destination', 'blr airport', /^Kempegowda International Airport/);
+    await this.pickPlace('Destination', 'blr airport', /^Bengaluru Airport/);
   }
 
   /** Sets tomorrow, at a time such as 9:20 AM. */
   async pickTomorrowAt(time: string) {
-    const [hour, minute, half] = time.split(/[: ]/);
     await this.tap(/^Date:/);
     await this.page.getByRole('dialog').getByRole('radio').nth(1).click();
+    await this.pickTime(time);
+  }
+
+  async pickTime(time: string) {
+    const [hour, minute, half] = time.split(/[: ]/);
     await this.tap(/^Time:/);
     for (const [group, name] of [
       ['AM or PM', half],
@@ -91,6 +102,26 @@ export class Phone {
     await this.pickCampusToAirport();
     await this.pickTomorrowAt(time);
     await this.tap('Find rides');
+  }
+
+  async remove(name: string) {
+    await this.tap(new RegExp(`^${name}, `));
+    await this.confirm('Remove from this ride', 'Remove');
+  }
+
+  /** Two taps on one spot, as a thumb makes them: on whatever is there by the second. */
+  async doubleTap(name: Words) {
+    await this.control(name).click({ trial: true });
+    const { x, y, width, height } = await this.control(name).boundingBox();
+    await this.page.mouse.click(x + width / 2, y + height / 2);
+    await this.page.waitForTimeout(200);
+    await this.page.mouse.click(x + width / 2, y + height / 2);
+  }
+
+  clipboard() {
+    return this.page.evaluate(async () =>
+      (await navigator.clipboard.readText()).replace(/[\u2068\u2069]/g, ''),
+    );
   }
 
   /** All that the app has stored on the device. */

@@ -7,14 +7,14 @@ export const CAMPUS = {
   sourceId: 'campus',
 };
 export const AIRPORT = {
-  label: 'Kempegowda International Airport',
+  label: 'Bengaluru Airport (BLR)',
   lat: 13.1979,
   lon: 77.7063,
   sourceId: 'airport',
 };
 
 /** The card of a ride from the campus to the airport. */
-export const AIRPORT_RIDE = new RegExp(`^${CAMPUS.label} to ${AIRPORT.label}`);
+export const AIRPORT_RIDE = /^Indian Institute of Science to Bengaluru Airport/;
 
 /** A time such as 09:00, tomorrow in India, where the browsers are. */
 export function tomorrowAt(time: string) {
