@@ -27,12 +27,12 @@ test.each([
 
 test('an alert is raised at once, on Android in the rides channel', async () => {
   systemSays('granted', true);
-  await notifications.show(NOTICE);
+  await notifications.show({ ...NOTICE, rideId: 'a' });
   expect(system.setNotificationChannelAsync.mock.calls.map(([id]) => id)).toEqual(
     Platform.OS === 'android' ? ['rides'] : [],
   );
   expect(system.scheduleNotificationAsync.mock.calls).toMatchObject([
-    [{ content: NOTICE, trigger: { channelId: 'rides' } }],
+    [{ content: { ...NOTICE, data: { rideId: 'a' } }, trigger: { channelId: 'rides' } }],
   ]);
 });
 

@@ -1,17 +1,19 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
+import type { SignIn } from '@seatfolk/core';
 import axios from 'axios';
 import type { Login } from '../../../dev/logins';
-import type { PanelFeed } from '../../../dev/panelFeed';
+import type { PanelFeed } from '../../../dev/previewShapes';
 
 export type Server = Awaited<ReturnType<typeof startServer>>;
 
 /** The real server on the in-memory store, in a process that React Native's globals cannot reach. */
-export async function startServer() {
-  const child = fork(require.resolve('./serverProcess'), { execArgv: ['--import', 'tsx'] });
+export async function startServer(port = '0') {
+  const child = fork(require.resolve('./serverProcess'), [port], { execArgv: ['--import', 'tsx'] });
+  const exited = once(child, 'exit');
   const [{ apiUrl, panelUrl }] = await Promise.race([
     once(child, 'message'),
-    once(child, 'exit').then(() => Promise.reject(new Error('The server did not start.'))),
+    exited.then(() => Promise.reject(new Error('The server did not start.'))),
   ]);
   return {
     apiUrl,
@@ -22,8 +24,12 @@ export async function startServer() {
     /** Someone on another phone. */
     async signIn({ email }: Login) {
       const { data } = await axios.post(`${panelUrl}/sign-in/${email}`);
-      return axios.create({ baseURL: apiUrl, headers: { Authorization: `Bearer ${data.token}` } });
+      const headers = { Authorization: `Bearer ${data.token}` };
+      return Object.assign(axios.create({ baseURL: apiUrl, headers }), data as SignIn);
     },
-    stop: () => child.disconnect(),
+    async stop() {
+      child.kill();
+      await exited;
+    },
   };
 }
