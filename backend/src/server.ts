@@ -9,6 +9,7 @@ import { startOfferJob } from './jobs/offers';
 import { startTimedJob } from './jobs/timedJob';
 import { repeat, together } from './lib/repeat';
 import { createTurns } from './lib/turns';
+import { createAdmission } from './middleware/admission';
 import type { Parts } from './parts';
 import { createRealtime } from './realtime/realtime';
 import type { Context } from './services/context';
@@ -32,7 +33,8 @@ function atMost(ms: number, work: unknown[]): Promise<unknown> {
 export async function startServer(parts: Parts): Promise<RunningServer> {
   const { config, logger } = parts;
   const realtime = await createRealtime(parts);
-  const mailJob = startMailJob(parts);
+  const admission = createAdmission();
+  const mailJob = startMailJob(parts, admission.isBusy);
   const context: Context = {
     ...parts,
     inTurn: createTurns(),
@@ -42,7 +44,8 @@ export async function startServer(parts: Parts): Promise<RunningServer> {
     },
   };
 
-  const http = createHttpServer(createApp(context));
+  const app = createApp(context);
+  const http = createHttpServer(app, admission.guard(app));
   realtime.attach(http);
   await once(http.listen({ port: config.port, host: config.host, backlog: 4096 }), 'listening');
   const jobs = [

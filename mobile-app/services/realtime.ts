@@ -12,11 +12,10 @@ import { keys } from './cache/keys';
 import { refetch } from './cache/refetching';
 import type { RideCache } from './cache/rideCache';
 import { addNotice } from './cache/updatesCache';
-import { createRefreshQueue } from './refreshQueue';
+import { createRefreshQueue, OTHER_RIDES, OWN_RIDES } from './refreshQueue';
 
-const OWN_RIDES = { jitterMs: 0, pauseMs: 500 };
-// Thousands may be watching one ride.
-const OTHER_RIDES = { jitterMs: 2000, pauseMs: 1000 };
+/** What is on screen was nearly always just fetched, so it is drawn before it is checked. */
+const CATCH_UP_AFTER_MS = 1000;
 const RETRY_MS = 3000;
 
 interface RealtimeOptions {
@@ -72,7 +71,8 @@ export function createRealtime(options: RealtimeOptions): Realtime {
       const before = watching;
       if ('watching' in reply) watching = reply.watching;
       // A change between a ride's fetch and this acknowledgement sent us no event.
-      catchUp(wanted.filter((rideId) => !before.includes(rideId)));
+      const addedIds = wanted.filter((rideId) => !before.includes(rideId));
+      setTimeout(() => socket.connected && catchUp(addedIds), CATCH_UP_AFTER_MS);
     });
   }
 

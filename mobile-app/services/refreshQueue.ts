@@ -5,6 +5,10 @@ interface Pace {
   pauseMs: number;
 }
 
+export const OWN_RIDES: Pace = { jitterMs: 0, pauseMs: 500 };
+// Thousands may be watching one ride.
+export const OTHER_RIDES: Pace = { jitterMs: 2000, pauseMs: 1000 };
+
 export interface RefreshQueue {
   add(rideId: string): void;
   keepOnly(rideIds: string[]): void;

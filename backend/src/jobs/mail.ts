@@ -13,6 +13,8 @@ const SENT_AT_ONCE = SMTP_CONNECTIONS - 3;
 const HELD_MS = 45_000;
 const RETRY_MS = 30_000;
 const OUTAGE_PAUSE_MS = 2000;
+/** A mail costs more than a request, and nobody is waiting for its reply. */
+const BUSY_PAUSE_MS = 250;
 const RECORD_AGAIN_MS = 100;
 
 type Outcome = Parameters<MailQueries['settle']>[1];
@@ -55,7 +57,7 @@ async function send(
 }
 
 /** Hands the saved notices that are due to the push gateway. */
-export function startMailJob(parts: Parts): Job & { wake(): void } {
+export function startMailJob(parts: Parts, isBusy: () => boolean): Job & { wake(): void } {
   const { store, clock, logger } = parts;
   const underWay = new Set<Promise<void>>();
   let isStopping = false;
@@ -88,6 +90,7 @@ export function startMailJob(parts: Parts): Job & { wake(): void } {
         .finally(() => underWay.delete(delivery));
       underWay.add(delivery);
     }
+    if (isBusy()) await sleep(BUSY_PAUSE_MS);
     return threads.length > 0;
   });
 

@@ -1,22 +1,21 @@
 import { EventEmitter } from 'node:events';
 import { beforeEach, expect, test, vi } from 'vitest';
-import { withAdmission } from './admission';
+import { createAdmission } from './admission';
 
-let served, refused, arrive;
+let admission, served, refused, arrive;
 
 beforeEach(() => {
   vi.useFakeTimers();
   [served, refused] = [[], []];
-  const listener = withAdmission((_request, response) => served.push(response));
+  admission = createAdmission();
+  const listener = admission.guard((_request, response) => served.push(response));
   const writeHead = (status, headers) => ({
     end: (body) => refused.push({ status, headers, ...JSON.parse(body) }),
   });
   arrive = (count, request = {}) => {
+    const req = { url: '/me', socket: {}, ...request };
     for (let made = 0; made < count; made++)
-      listener(
-        { url: '/me', socket: {}, ...request },
-        Object.assign(new EventEmitter(), { writeHead }),
-      );
+      listener(req, Object.assign(new EventEmitter(), { req, writeHead }));
   };
   return () => vi.useRealTimers();
 });
@@ -58,4 +57,13 @@ test('requests that stall give up their places, and those whose clients left are
   arrive(1);
   vi.advanceTimersByTime(500);
   expect(served).toHaveLength(129);
+});
+
+test('the server is busy only while many wait for a reply', () => {
+  arrive(3);
+  expect(admission.isBusy()).toBe(false);
+  arrive(30);
+  expect(admission.isBusy()).toBe(true);
+  finishAll();
+  expect(admission.isBusy()).toBe(false);
 });

@@ -1,6 +1,7 @@
 import type { RequestListener, ServerResponse } from 'node:http';
 import { refusal, REFUSAL_STATUS } from '@seatfolk/core';
 
+const BUSY_FROM = 16;
 const SERVED_AT_ONCE = 128;
 /** A request that takes longer is waiting for something, and gives its place to the next. */
 const PLACE_HELD_MS = 500;
@@ -15,22 +16,32 @@ const BUSY = JSON.stringify(
   refusal('unavailable', 'Seatfolk is busy right now. Try again in a moment.'),
 );
 
+const BUSY_HEADERS = {
+  'Content-Type': 'application/json',
+  'Content-Length': Buffer.byteLength(BUSY),
+  'Cache-Control': 'no-store',
+  'Retry-After': 1,
+};
+
 function refuse(response: ServerResponse): void {
-  const headers = {
-    'Content-Type': 'application/json',
-    'Cache-Control': 'no-store',
-    'Retry-After': 1,
-  };
-  response.writeHead(REFUSAL_STATUS.unavailable, headers).end(BUSY);
+  response.writeHead(REFUSAL_STATUS.unavailable, BUSY_HEADERS).end(BUSY);
 }
 
-/** Takes on only as much as gets done. It stands before Express, so that a refusal costs little. */
-export function withAdmission(serve: RequestListener): RequestListener {
-  const line: Parameters<RequestListener>[] = [];
+type Waiting = [serve: () => void, response: ServerResponse];
+
+export interface Admission {
+  /** Takes on only as much as gets done. It stands before Express, so that a refusal costs little. */
+  guard(listener: RequestListener): RequestListener;
+  /** Whether so many people are waiting for a reply that background work should give way. */
+  isBusy(): boolean;
+}
+
+export function createAdmission(): Admission {
+  const line: Waiting[] = [];
   let lineFormedAt = 0;
   let serving = 0;
 
-  const admit: RequestListener = (request, response) => {
+  function admit(...[serve, response]: Waiting): void {
     serving++;
     const timer = setTimeout(makeRoom, PLACE_HELD_MS);
     function makeRoom(): void {
@@ -40,23 +51,27 @@ export function withAdmission(serve: RequestListener): RequestListener {
       admitNext();
     }
     response.on('close', makeRoom);
-    serve(request, response);
-  };
+    serve();
+  }
 
   function admitNext(): void {
     let next = line.shift();
-    while (next?.[0].socket.destroyed) next = line.shift();
+    while (next?.[1].req.socket.destroyed) next = line.shift();
     if (next) admit(...next);
   }
 
-  return (request, response) => {
-    // A busy server is healthy: taking it out would only load the others.
-    if (request.url === '/health') return serve(request, response);
-    if (serving < SERVED_AT_ONCE) return admit(request, response);
-    if (line.length === 0) lineFormedAt = performance.now();
-    const isBurst = performance.now() - lineFormedAt < BURST.lastsMs;
-    if (line.length < (isBurst ? BURST.length : STANDING_LINE_LENGTH))
-      line.push([request, response]);
-    else setTimeout(refuse, REFUSAL_PAUSE_MS, response);
+  return {
+    isBusy: () => serving >= BUSY_FROM,
+    guard: (listener) => (request, response) => {
+      const serve = (): void => listener(request, response);
+      // A busy server is healthy: taking it out would only load the others.
+      if (request.url === '/health') return serve();
+      if (serving < SERVED_AT_ONCE) return admit(serve, response);
+      if (line.length === 0) lineFormedAt = performance.now();
+      const isBurst = performance.now() - lineFormedAt < BURST.lastsMs;
+      if (line.length < (isBurst ? BURST.length : STANDING_LINE_LENGTH))
+        line.push([serve, response]);
+      else setTimeout(refuse, REFUSAL_PAUSE_MS, response);
+    },
   };
 }

@@ -77,11 +77,12 @@ function viewWith(sight: Sight, ride: RideRecord, actor: Actor, now: number): Ri
     status: ride.status,
     capacity: capacityOf(ride),
     seatsTaken: ride.seatsTaken,
-    members: (seesPeople ? joinedMembers(ride) : []).map((member) => ({
-      ...participant(member, viewerConfirmed || member.userId === actor.id),
-      partySize: member.partySize,
-      isCreator: member.userId === ride.creatorId,
-    })),
+    members: (seesPeople ? joinedMembers(ride) : []).map((member) =>
+      Object.assign(participant(member, viewerConfirmed || member.userId === actor.id), {
+        partySize: member.partySize,
+        isCreator: member.userId === ride.creatorId,
+      }),
+    ),
     leavers: (seesPeople && viewer === 'creator' ? ride.memberships : [])
       .filter(({ state, userId }) => state === 'left' && userId !== driver?.userId)
       .map(({ userId, name }) => ({ userId, name })),

@@ -1,5 +1,5 @@
 import { DAY, HOUR, MINUTE } from '../rules/limits';
-import { offsetAt, wallTimeOf } from '../rules/zones';
+import { offsetAt } from '../rules/zones';
 import { plural } from './text';
 
 // The formats here take a wall time, as `wallTimeOf` gives it.
@@ -43,9 +43,9 @@ export function departureInWords(
   ride: { departAt: string; timeZone: string | null },
   now: number,
 ): string {
-  const timeZone = ride.timeZone ?? 'UTC';
-  const wallTime = wallTimeOf(Date.parse(ride.departAt), timeZone);
-  const words = `${formatDate(wallTime, wallTimeOf(now, timeZone))}, ${formatClock(wallTime)}`;
+  const departure = Date.parse(ride.departAt);
+  const offset = ride.timeZone ? offsetAt(departure, ride.timeZone) : 0;
+  const words = `${formatDate(departure + offset, now + offset)}, ${formatClock(departure + offset)}`;
   return ride.timeZone ? words : `${words} UTC`;
 }
 
