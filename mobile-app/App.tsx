@@ -1,12 +1,10 @@
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
-import { useRef, type ReactNode } from 'react';
-import type { View } from 'react-native';
+import type { ReactNode } from 'react';
 import { PaperProvider, type ProviderProps } from 'react-native-paper';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Icon, type IconName } from './components/common/Icon';
 import { Layer } from './components/common/Layer';
-import { noteCornerOf } from './components/common/TapShield';
 import { DeviceContext, PlaceServiceContext } from './context/DeviceContext';
 import { ToastProvider } from './context/ToastContext';
 import { FONT_FILES } from './design-system/fonts';
@@ -25,7 +23,6 @@ export interface AppProps {
 }
 
 export function App({ device, placeService }: AppProps): ReactNode {
-  const frame = useRef<View>(null);
   const [fontsLoaded, fontError] = useFonts(FONT_FILES);
   if (!fontsLoaded && !fontError) return null;
 
@@ -35,7 +32,7 @@ export function App({ device, placeService }: AppProps): ReactNode {
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
             <StatusBar style="light" />
-            <Layer ref={frame} onLayout={() => noteCornerOf(frame.current)}>
+            <Layer>
               <ToastProvider>
                 <Root />
               </ToastProvider>

@@ -1,2 +1,5 @@
-// Metro assumes this preset; jest has to be told.
-module.exports = { presets: ['babel-preset-expo'] };
+module.exports = {
+  presets: ['babel-preset-expo'],
+  // Keeps the components of Paper that the app does not use out of its bundle.
+  env: { production: { plugins: ['react-native-paper/babel'] } },
+};

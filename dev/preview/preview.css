@@ -38,6 +38,10 @@ aside {
       0 0 0 7px #000,
       0 0 0 8px #48484c;
   }
+  /* It is placed by the page's corner, which on a phone is the app's. */
+  [data-testid='tap-shield'] {
+    translate: calc((390px + 400px - 100vw) / 2) min((844px - 100vh) / 2, -20px);
+  }
   #root,
   [aria-modal] {
     border-radius: 24px;

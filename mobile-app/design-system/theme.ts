@@ -1,15 +1,17 @@
 import { DarkTheme, type Theme } from '@react-navigation/native';
-import { configureFonts, MD3DarkTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, DefaultTheme, type MD3Theme } from 'react-native-paper';
 import { colors, fontFamily } from './tokens';
 
+// Paper's Babel plugin does not know MD3DarkTheme, so importing that would bundle all of Paper.
 export const paperTheme: MD3Theme = {
-  ...MD3DarkTheme,
+  ...DefaultTheme,
+  dark: true,
   // Each weight of Inter is a family of its own, and Android drops a family that is given a weight.
   fonts: configureFonts({
     config: { fontFamily: fontFamily.regular, fontWeight: 'normal', letterSpacing: 0 },
   }),
   colors: {
-    ...MD3DarkTheme.colors,
+    ...DefaultTheme.colors,
     primary: colors.accent,
     onPrimary: colors.text,
     background: colors.page,

@@ -69,9 +69,10 @@ export function createConnectionMonitor(apiUrl: string): ConnectionMonitor {
         reachabilityUrl: `${apiUrl}/health`,
         reachabilityShouldRun: () => false,
       });
-      const unsubscribe = NetInfo.addEventListener(({ isConnected }) =>
-        isConnected === false ? goOffline() : probe(),
-      );
+      const unsubscribe = NetInfo.addEventListener(({ isConnected }) => {
+        if (isConnected === false) goOffline();
+        else if (!onlineManager.isOnline()) probe();
+      });
       return () => {
         isRunning = false;
         clearTimeout(nextProbe);

@@ -86,11 +86,14 @@ test('a board whose rides keep changing fetches those rides alone, and not while
     await api.postRide(asha),
     await api.postRide(meera, { departAt: tomorrowAt('10:00') }),
   ];
-  const phone = await open(imran);
-  await phone.sees('Need a driver');
-  await phone.page.waitForLoadState('networkidle');
   const fetched = [];
-  phone.page.on('request', (request) => fetched.push(new URL(request.url()).pathname));
+  const phone = await open(imran, {
+    prepare: async (page) =>
+      page.on('request', (request) => fetched.push(new URL(request.url()).pathname)),
+  });
+  await phone.sees('Need a driver');
+  // Once it is watching them, the app checks the rides again.
+  await expect.poll(() => fetched.splice(0), { intervals: [2000] }).toEqual([]);
   const editNote = (note) => api.call(asha, 'PATCH', `/rides/${busy}`, { note });
 
   for (let edit = 1; edit <= 30; edit++) await editNote(`Edit ${edit}`);

@@ -1,4 +1,4 @@
-import type { ReactNode, Ref } from 'react';
+import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout } from '../../design-system/layout';
@@ -8,10 +8,10 @@ import { TapShield } from './TapShield';
  * A whole window: the app's, or a sheet's. It makes room for the keyboard here, because a screen
  * that opens while the keyboard is already up is never told of it.
  */
-export function Layer({ style, children, ...props }: ViewProps & { ref?: Ref<View> }): ReactNode {
+export function Layer({ style, children }: Pick<ViewProps, 'style' | 'children'>): ReactNode {
   const { bottom } = useSafeAreaInsets();
   return (
-    <View style={[styles.layer, style]} {...props}>
+    <View style={[styles.layer, style]}>
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={layout.fill}>
         {children}
       </KeyboardAvoidingView>

@@ -60,6 +60,8 @@ const keyOf = (row: { id: string } | string): string => (typeof row === 'string'
 const typeOf = (row: unknown): string => typeof row;
 // A row that arrives at the top should be seen, not kept out of view.
 const FOLLOWS_THE_TOP = { disabled: true };
+// By default the first rows are drawn and measured one at a time.
+const A_SCREENFUL_FIRST = { initialDrawBatchSize: 4 };
 
 /** A list that can be pulled to refresh, loads more at its end, and may shrink at any time. */
 export function LiveList<Row extends { id: string }>({
@@ -109,13 +111,12 @@ export function LiveList<Row extends { id: string }>({
     <ActivityIndicator accessibilityLabel="Loading more" color={colors.textMuted} />
   );
 
-  if (rows.length === 0)
+  // A header may hold a map, which is too costly to mount again when rows come or go.
+  if (rows.length === 0 && !header && !footer)
     return (
       <Body refreshControl={refreshControl}>
-        {header}
         {staleness}
         {empty}
-        {footer !== undefined && <View style={styles.clearOfButton}>{footer}</View>}
       </Body>
     );
   return (
@@ -145,6 +146,7 @@ export function LiveList<Row extends { id: string }>({
             </View>
           ) : null
         }
+        ListEmptyComponent={<View style={styles.row}>{empty}</View>}
         ListFooterComponent={
           <View style={[layout.gutters, styles.clearOfButton]}>
             {footer}
@@ -155,6 +157,7 @@ export function LiveList<Row extends { id: string }>({
         onEndReachedThreshold={2}
         refreshControl={refreshControl}
         maintainVisibleContentPosition={FOLLOWS_THE_TOP}
+        overrideProps={A_SCREENFUL_FIRST}
       />
     </RowCount>
   );

@@ -7,17 +7,9 @@ const DOUBLE_TAP_MS = 450;
 
 const lastTap = createSignal<{ x: number; y: number } | null>(null);
 
-/** Where the app lies on the page, which in a wide browser window is not its corner. */
-let corner = { x: 0, y: 0 };
-
-export function noteCornerOf(app: View | null): void {
-  app?.measure((_left, _top, _width, _height, x, y) => (corner = { x, y }));
-}
-
 export function shieldSpotOf({ nativeEvent }: Partial<GestureResponderEvent> = {}): void {
   // A press by keyboard or screen reader has no spot.
-  if (nativeEvent?.pageX)
-    lastTap.set({ x: nativeEvent.pageX - corner.x, y: nativeEvent.pageY - corner.y });
+  if (nativeEvent?.pageX) lastTap.set({ x: nativeEvent.pageX, y: nativeEvent.pageY });
 }
 
 /** Covers the spot of the last tap for a moment, so that a second lands on nothing that came there. */
@@ -31,7 +23,15 @@ export function TapShield(): ReactNode {
     return () => clearTimeout(timer);
   }, [tap]);
 
-  return tap && <View collapsable={false} style={[styles.shield, { left: tap.x, top: tap.y }]} />;
+  return (
+    tap && (
+      <View
+        testID="tap-shield"
+        collapsable={false}
+        style={[styles.shield, { left: tap.x, top: tap.y }]}
+      />
+    )
+  );
 }
 
 const styles = StyleSheet.create({

@@ -42,7 +42,11 @@ export function useProfileForm(
   const [defaultValues] = useState(() => startingValues(profile, device));
   return useForm<ProfileValues, unknown, ProfileInput>({
     defaultValues,
-    resolver: (values, ...rest) =>
-      resolve({ ...values, phone: readPhone(values.phone, values.country) ?? '' }, ...rest),
+    resolver: (values, context, options) =>
+      resolve(
+        { ...values, phone: readPhone(values.phone, values.country) ?? '' },
+        context,
+        options,
+      ),
   });
 }

@@ -12,6 +12,7 @@ import { CACHE_FORMAT, readCache } from './formats';
 import { keys } from './keys';
 
 const KEPT_MS = 7 * DAY;
+const SAVED_AFTER_MS = 500;
 
 /** New rides announce themselves to few, and a server that crashes can take an event with it. */
 export const POLL_MS = 30_000;
@@ -36,6 +37,9 @@ export function persistenceIn(
     persister: createAsyncStoragePersister({
       storage,
       key: STORAGE_KEYS.cache,
+      // A change to the cache is usually a screen that is being drawn, which should not wait for this.
+      serialize: (cache) =>
+        new Promise((resolve) => setTimeout(() => resolve(JSON.stringify(cache)), SAVED_AFTER_MS)),
       deserialize: readCache,
       retry: removeOldestQuery,
     }),

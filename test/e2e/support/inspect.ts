@@ -20,7 +20,10 @@ export async function inspect({ page }: { page: Page }, name: string) {
     await page.setViewportSize(size);
     // Lists measure themselves again a moment after a resize.
     await page.evaluate(
-      () => new Promise((settled) => requestAnimationFrame(() => requestIdleCallback(settled))),
+      () =>
+        new Promise((settled) =>
+          requestAnimationFrame(() => requestIdleCallback(settled, { timeout: 500 })),
+        ),
     );
     const stickingOut = () =>
       page

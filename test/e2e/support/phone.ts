@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { expect, type Page } from '@playwright/test';
 
 type Role = Parameters<Page['getByRole']>[0];
@@ -113,9 +114,9 @@ export class Phone {
   async doubleTap(name: Words) {
     await this.control(name).click({ trial: true });
     const { x, y, width, height } = await this.control(name).boundingBox();
-    await this.page.mouse.click(x + width / 2, y + height / 2);
-    await this.page.waitForTimeout(200);
-    await this.page.mouse.click(x + width / 2, y + height / 2);
+    const tap = () => this.page.mouse.click(x + width / 2, y + height / 2);
+    // A finger does not wait for a busy page.
+    await Promise.all([tap(), sleep(200).then(tap)]);
   }
 
   clipboard() {

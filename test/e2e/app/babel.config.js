@@ -1,0 +1,1 @@
+module.exports = require('@seatfolk/mobile-app/babel.config');
