@@ -9,7 +9,7 @@ import type { NamedPlace } from './namedPlace';
 import { buildIndex } from './searchIndex';
 import { SheetError } from './sheet';
 
-export const MOST_LIST_BYTES = 750_000;
+const MOST_LIST_BYTES = 750_000;
 
 const SAME_TOWN_METERS = 8_000;
 const OWN_CITY_METERS = 100_000;

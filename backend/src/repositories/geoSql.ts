@@ -10,7 +10,7 @@ import {
 
 // A point is written as the stem of its two columns or parameters, such as `r.pickup` or `$pickup`.
 
-export function pointValues(stem: string, point: Point | undefined): object {
+function pointValues(stem: string, point: Point | undefined): object {
   return { [`${stem}_lat`]: point?.lat, [`${stem}_lon`]: point?.lon };
 }
 

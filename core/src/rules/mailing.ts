@@ -14,7 +14,7 @@ export interface MailRule {
   gap: number | null;
 }
 
-export const NEW_RIDES_THREAD = 'new rides';
+const NEW_RIDES_THREAD = 'new rides';
 
 /** A cancellation or a removal: the person has to find another way. */
 export function isLostRide(kind: NoticeKind): boolean {

@@ -24,7 +24,7 @@ export function mayRideGirlsOnly(profile: Pick<Profile, 'gender'>): boolean {
   return profile.gender === 'female';
 }
 
-export function isKeptApart({ blockedIds }: Actor, peopleIds: string[]): boolean {
+function isKeptApart({ blockedIds }: Actor, peopleIds: string[]): boolean {
   return peopleIds.some((userId) => blockedIds.includes(userId));
 }
 

@@ -8,8 +8,8 @@ import { openApp, setBuildInfo } from './app';
 import { startServer, type Server } from './server';
 
 export const HOME = 'Create or search a ride';
-export const INDIRANAGAR = { label: 'Indiranagar', lat: 12.9784, lon: 77.6408, sourceId: 'pin:1' };
-export const AIRPORT = {
+const INDIRANAGAR = { label: 'Indiranagar', lat: 12.9784, lon: 77.6408, sourceId: 'pin:1' };
+const AIRPORT = {
   label: 'Bengaluru Airport (BLR)',
   lat: 13.1979,
   lon: 77.7063,
