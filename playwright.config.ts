@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { chromiumLaunchOptions } from './dev/chromium';
 
@@ -5,7 +6,7 @@ export default defineConfig({
   testDir: 'test/e2e',
   globalSetup: './test/e2e/support/build.ts',
   fullyParallel: true,
-  workers: 2,
+  workers: availableParallelism() > 2 ? 3 : 2,
   timeout: 90_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
