@@ -1,5 +1,6 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { Ride } from '@seatfolk/core';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useStack } from '../../navigation/routes';
 import { LiveList, type LiveListProps } from '../common/LiveList';
 import type { Tag } from '../common/Tag';
@@ -12,11 +13,19 @@ interface Props extends Omit<LiveListProps<Ride>, 'renderRow'> {
   seats?: number;
 }
 
+// Drawing a list again as it is covered would hold up the screen that covers it.
+const ListUnlessCovered = memo<LiveListProps<Ride> & { isCovered: boolean }>(
+  LiveList,
+  (_before, { isCovered }) => isCovered,
+);
+
 export function RideList({ tagsOf, forDriver, seats, ...list }: Props): ReactNode {
   const navigation = useStack();
+  const isCovered = !useIsFocused();
   return (
-    <LiveList
+    <ListUnlessCovered
       {...list}
+      isCovered={isCovered}
       renderRow={(ride) => (
         <RideCard
           ride={ride}
