@@ -11,6 +11,7 @@ import { DatabaseAway } from './database/failures';
 import { NotMigrated } from './database/migrations';
 import { sql } from './database/statement';
 import type { Logger } from './lib/logger';
+import { actionLocks } from './repositories/actionLocks';
 import { alertQueries, alertWrites } from './repositories/alerts';
 import { banQueries } from './repositories/bans';
 import { blockQueries, blockWrites } from './repositories/blocks';
@@ -61,6 +62,7 @@ export function createPostgresStore(databaseUrl: string, logger: Logger): Store 
     transaction: (work) =>
       database.transaction((run) =>
         work({
+          lockForAction: actionLocks(run),
           rides: Object.assign(rideLocks(run), rideWrites(run)),
           notices: noticeWrites(run),
           offers: offerWrites(run),

@@ -5,6 +5,7 @@ export * from './contract/rideLinks';
 export * from './contract/shapes';
 export * from './rules/actions';
 export * from './rules/announcements';
+export * from './rules/boarding';
 export * from './rules/codeLimits';
 export * from './rules/commitments';
 export * from './rules/creation';

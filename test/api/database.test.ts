@@ -81,6 +81,25 @@ test('of two raw transactions that each count on the same seats, one commits', a
   await expectEveryRideSound(world.databaseUrl);
 });
 
+test('a join waits for its person before it locks the ride, and then counts their latest joins', async () => {
+  const { ride, stranger } = await stage(world, 'open');
+  const server = await world.anotherServer({ config: { joinsPerDay: 1 } });
+  const client = await openConnection(world.databaseUrl);
+  await client.query('BEGIN');
+  await client.query('SELECT FROM users WHERE id = $1 FOR NO KEY UPDATE', [stranger.id]);
+  const joining = outcomeOf(stranger.via(server).join(ride));
+  const waiters = 'SELECT FROM pg_locks WHERE pg_backend_pid() = ANY (pg_blocking_pids(pid))';
+  await expect.poll(async () => (await client.query(waiters)).rowCount).toBeGreaterThan(0);
+
+  await client.query('SELECT FROM rides WHERE id = $1 FOR UPDATE NOWAIT', [ride.id]);
+  await client.query('INSERT INTO contact_reveals VALUES ($1, $2)', [
+    stranger.id,
+    world.clock.in(0),
+  ]);
+  await client.query('COMMIT');
+  expect(await joining).toBe('429 rate_limited');
+});
+
 test('a transaction whose work throws leaves nothing behind', async () => {
   const person = await world.woman();
   const failing = world.store.transaction(async (tx) => {
@@ -96,7 +115,7 @@ test('a transaction whose work swallows a failed statement fails', async () => {
   const person = await world.woman();
   const failing = world.store.transaction(async (tx) => {
     tx.users.saveProfile(person.id, { ...person.profile, name: 'Never saved' });
-    await tx.rides.lock('no id').catch(() => null);
+    await tx.rides.read('no id').catch(() => null);
   });
   await expect(failing).rejects.toMatchObject({ code: '22P02' });
   expect((await ok(person.call('GET /me'))).profile).toEqual(person.profile);

@@ -30,7 +30,9 @@ test.each(['never analysed', 'analysed while empty'])(
       (node['Index Name'] && !node['Index Cond']?.includes(`(${firstColumn[node['Index Name']]}`));
 
     const faults = [];
-    for (const { name, text, parameters } of STATEMENTS.filter(({ text }) => !SWEPT.test(text))) {
+    for (const { query, parameters } of STATEMENTS) {
+      const { name, text } = query;
+      if (SWEPT.test(text)) continue;
       await pool.query(`PREPARE ${name} AS ${text}`);
       const values = parameters.length > 0 ? `(${parameters.map(() => 'NULL')})` : '';
       const [{ Plan }] = (await pool.query(`EXPLAIN (FORMAT JSON) EXECUTE ${name}${values}`))

@@ -1,3 +1,4 @@
+import { setImmediate as endOfTurn } from 'node:timers/promises';
 import DataLoader from 'dataloader';
 
 const QUERIES_AT_ONCE = 2;
@@ -41,4 +42,12 @@ export function batched<T>(
     },
   );
   return (key) => loader.load(key);
+}
+
+let turn: Promise<void> | undefined;
+
+/** Replies that arrive together are handled together, while that code is in the processor's cache. */
+export function atEndOfTurn<T>(reply: T): Promise<T> {
+  turn ??= endOfTurn().then(() => (turn = undefined));
+  return turn.then(() => reply);
 }

@@ -1,5 +1,6 @@
 import type { Pool, PoolClient } from 'pg';
 import type { Logger } from '../lib/logger';
+import { atEndOfTurn } from './batching';
 import { classify, DatabaseAway } from './failures';
 import { createPool } from './pool';
 import { valuesFor, type Run } from './statement';
@@ -17,7 +18,9 @@ export interface Database {
 function runOn(connection: Pool | PoolClient): Run {
   // Not async: a missing value has to throw before a commit is sent behind the other writes.
   return (statement, values) =>
-    connection.query(statement, valuesFor(statement, values)).then(({ rows }) => rows, classify);
+    connection
+      .query(statement.query, valuesFor(statement, values))
+      .then(({ rows }) => atEndOfTurn(rows), classify);
 }
 
 // The connection is pipelined: BEGIN travels with the reads, and COMMIT with the writes.
@@ -34,7 +37,7 @@ async function transact<T>(pool: Pool, work: (run: Run) => Promise<T>): Promise<
   try {
     void track(client.query('BEGIN').catch(classify));
     const result = await work((statement, values) => track(run(statement, values)));
-    await Promise.all([...sent, client.query('COMMIT').catch(classify)]);
+    await Promise.all([...sent, client.query('COMMIT').then(atEndOfTurn, classify)]);
     client.release();
     return result;
   } catch (error) {

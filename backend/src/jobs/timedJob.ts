@@ -40,7 +40,7 @@ function sendReminders(context: Context): Promise<boolean> {
     const rides = await tx.rides.lockToRemind(now, RIDES_AT_ONCE);
     for (const ride of rides) {
       const { after, notices } = remind(ride, now);
-      tx.rides.save(ride, after);
+      tx.rides.save(ride, after, now);
       announcer.tell(notices);
     }
     return rides.length === RIDES_AT_ONCE;

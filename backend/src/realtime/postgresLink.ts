@@ -8,7 +8,7 @@ import type { ClusterLink, Message } from './messages';
 
 // A notification is not kept, so its commit need not wait for the disk.
 const LISTEN = 'SET synchronous_commit = off; LISTEN seatfolk';
-const NOTIFY = `SELECT count(pg_notify('seatfolk', payload)) FROM unnest($1::text[]) payload`;
+const NOTIFY = `SELECT count(pg_notify('seatfolk', payload)) FROM string_to_table($1, E'\\n') payload`;
 
 /** A connection that only listens cannot tell a vanished database from a quiet one. */
 const PROBE_EVERY_MS = 1000;
@@ -60,7 +60,7 @@ export function createPostgresLink(databaseUrl: string, logger: Logger): Cluster
     try {
       // Numbered, because PostgreSQL delivers equal payloads of one transaction only once.
       const payloads = packed(outgoing).map((pack) => `${sender} ${++sentCount} ${pack}`);
-      await (client ?? (await listen(onMessage))).query(NOTIFY, [payloads]);
+      await (client ?? (await listen(onMessage))).query(NOTIFY, [payloads.join('\n')]);
     } catch (error) {
       void client?.end();
       client = undefined;

@@ -1,8 +1,8 @@
 import { isoAt, type Alert } from '@seatfolk/core';
 import { sql, type Run } from '../database/statement';
+import { cellOf, DESTINATION_PRECISION } from '../lib/geohash';
 import type { AlertQueries, AlertWrites } from '../store';
-import { courseValues, goesNear } from './geoSql';
-import { parametersFor, ROUTE_COLUMNS, routeValues, toRoute, type RouteRow } from './rideRows';
+import { ROUTE_COLUMNS, routeIn, toRoute, type RouteRow } from './rideRows';
 
 type AlertRow = RouteRow & { id: string; depart_at: Date; seats: number };
 
@@ -11,9 +11,8 @@ const OF_USER = sql<AlertRow>(`
   WHERE user_id = $userId AND (depart_at > $now) IS TRUE ORDER BY depart_at, id`);
 const ADD = sql(`
   INSERT INTO alerts (user_id, id, depart_at, seats, dest_geohash, ${ROUTE_COLUMNS})
-  VALUES ($userId, $id, $time, $seats, $dest_geohash, ${parametersFor(ROUTE_COLUMNS)})`);
+  VALUES ($userId, $alert.id, $alert.time, $alert.seats, $cell, ${routeIn('$alert')})`);
 const REMOVE = sql('DELETE FROM alerts WHERE user_id = $userId AND id = $id');
-const REMOVE_FITTING = sql(`DELETE FROM alerts t WHERE user_id = $userId AND ${goesNear('$ride')}`);
 
 function toAlert(row: AlertRow): Alert {
   return { id: row.id, ...toRoute(row), time: row.depart_at.toISOString(), seats: row.seats };
@@ -28,9 +27,8 @@ export function alertQueries(run: Run): AlertQueries {
 export function alertWrites(run: Run): AlertWrites {
   return {
     ofUser: alertQueries(run).ofUser,
-    add: (userId, alert) => void run(ADD, { userId, ...alert, ...routeValues(alert) }),
+    add: (userId, alert) =>
+      void run(ADD, { userId, alert, cell: cellOf(alert.destination, DESTINATION_PRECISION) }),
     remove: (userId, id) => void run(REMOVE, { userId, id }),
-    removeFitting: (userId, ride) =>
-      void run(REMOVE_FITTING, { userId, ...courseValues('ride', ride) }),
   };
 }

@@ -4,32 +4,26 @@ import {
   EARTH_RADIUS_METERS,
   MATCH,
   NEAR,
-  type Course,
+  type Box,
   type Point,
 } from '@seatfolk/core';
 
-// A point is written as the stem of its two columns or parameters, such as `r.pickup` or `$pickup`.
-
-function pointValues(stem: string, point: Point | undefined): object {
-  return { [`${stem}_lat`]: point?.lat, [`${stem}_lon`]: point?.lon };
+/** A point is a parameter such as `$ride.pickup`, or the stem of two columns such as `r.pickup`. */
+function coordinatesOf(point: string): [lat: string, lon: string] {
+  const stem = point.startsWith('$') ? `${point}.` : `${point}_`;
+  return [`${stem}lat::float8`, `${stem}lon::float8`];
 }
 
-/** The parameters of a point, and those that `inBox` reads. */
-export function circleValues(stem: string, centre: Point, meters: number): object {
-  const { south, north, west, east } = boxAround(centre, meters);
-  const crossesDateLine = west <= -180 || east >= 180;
-  return {
-    ...pointValues(stem, centre),
-    [`${stem}_south`]: south,
-    [`${stem}_north`]: north,
-    [`${stem}_west`]: crossesDateLine ? -180 : west,
-    [`${stem}_east`]: crossesDateLine ? 180 : east,
-  };
+/** What `inBox` reads. Across the date line, it takes in every longitude. */
+export function boxFor(centre: Point, meters: number): Box {
+  const box = boxAround(centre, meters);
+  return box.west <= -180 || box.east >= 180 ? { ...box, west: -180, east: 180 } : box;
 }
 
 /** A test that an index can apply, for a circle that `metersBetween` then tests exactly. */
-export function inBox(point: string, circle: string): string {
-  return `${point}_lat BETWEEN ${circle}_south AND ${circle}_north AND ${point}_lon BETWEEN ${circle}_west AND ${circle}_east`;
+export function inBox(point: string, box: string): string {
+  const [lat, lon] = coordinatesOf(point);
+  return `${lat} BETWEEN ${box}.south AND ${box}.north AND ${lon} BETWEEN ${box}.west AND ${box}.east`;
 }
 
 // PostgreSQL raises an error where a product underflows, so an angle such as 1e-200 is made 0 first.
@@ -37,8 +31,8 @@ const radians = (degrees: string): string => `radians(${degrees} + 1 - 1)`;
 
 /** core's `metersBetween`, for the database. */
 export function metersBetween(a: string, b: string): string {
-  const [aLat, aLon] = [`${a}_lat::float8`, `${a}_lon::float8`];
-  const [bLat, bLon] = [`${b}_lat::float8`, `${b}_lon::float8`];
+  const [aLat, aLon] = coordinatesOf(a);
+  const [bLat, bLon] = coordinatesOf(b);
   return `round(2 * ${EARTH_RADIUS_METERS} * asin(least(1, sqrt(
     sin(${radians(`${bLat} - ${aLat}`)} / 2) ^ 2 +
     cos(${radians(aLat)}) * cos(${radians(bLat)}) * sin(${radians(`${bLon} - ${aLon}`)} / 2) ^ 2
@@ -49,21 +43,12 @@ export function timeBetween(a: string, b: string): string {
   return `greatest(${a} - ${b}::timestamptz, ${b} - ${a})`;
 }
 
-/** The parameters that `goesNear` reads. */
-export function courseValues(stem: string, course: Course | null): object {
-  return {
-    ...pointValues(`${stem}_pickup`, course?.pickup),
-    ...pointValues(`${stem}_destination`, course?.destination),
-    [`${stem}_time`]: course?.departAt,
-  };
-}
-
-/** core's `goesNear`, for a course in parameters and the trip in the row `t`. */
+/** core's `goesNear`, for a `Course` parameter and the trip in the row `t`. */
 export function goesNear(course: string): string {
   return `(
-    ${timeBetween('t.depart_at', `${course}_time`)} <= interval '${NEAR.minutesApart} minutes'
-    AND ${metersBetween('t.pickup', `${course}_pickup`)} <= ${MATCH.pickupMeters}
-    AND ${metersBetween('t.destination', `${course}_destination`)} <= least(${NEAR.destinationMeters}, greatest(
+    ${timeBetween('t.depart_at', `${course}.departAt`)} <= interval '${NEAR.minutesApart} minutes'
+    AND ${metersBetween('t.pickup', `${course}.pickup`)} <= ${MATCH.pickupMeters}
+    AND ${metersBetween('t.destination', `${course}.destination`)} <= least(${NEAR.destinationMeters}, greatest(
       ${MATCH.destinationMeters}, ${metersBetween('t.pickup', 't.destination')} * ${NEAR.shareOfTrip}
     ))
   )`;

@@ -112,7 +112,7 @@ export function noticeQueries(run: Run): NoticeQueries {
 export function noticeWrites(run: Run): NoticeWrites {
   return {
     save(wanted, now) {
-      const drafts = JSON.stringify(wanted.map((draft) => ({ ...draft, ...mailRuleOf(draft) })));
+      const drafts = JSON.stringify(wanted.map((draft) => Object.assign(mailRuleOf(draft), draft)));
       return run(SAVE, { drafts, now: isoAt(now) }).then((rows) => rows.map(toAddressedNotice));
     },
     dropUnsentMail: (userId, rideId) => void run(DROP_UNSENT, { userId, rideId }),

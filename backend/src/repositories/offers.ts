@@ -8,6 +8,7 @@ import {
   MINUTE,
   NEAR,
   peopleIdsOf,
+  type NoticeText,
   type Offer,
   type Opening,
 } from '@seatfolk/core';
@@ -15,7 +16,7 @@ import { sql, type Run } from '../database/statement';
 import { cellsIn, DESTINATION_PRECISION } from '../lib/geohash';
 import type { OfferWrites } from '../store';
 import { blockedEitherWay } from './blocks';
-import { circleValues, courseValues, goesNear, inBox, timeBetween } from './geoSql';
+import { boxFor, goesNear, inBox, timeBetween } from './geoSql';
 import { saveNoticesFrom, threadOf, toAddressedNotice } from './notices';
 import { RIDES_BY_ID, toRide } from './rideRows';
 
@@ -34,7 +35,7 @@ const TAKE = sql<{ ride_id: string; before: Opening | null }>(`
   SELECT ride_id, before || jsonb_build_object('leaverId', leaver_id) AS before FROM taken ORDER BY id`);
 
 const TRIP_COLUMNS = 'id, depart_at, pickup_lat, pickup_lon, destination_lat, destination_lon';
-const IS_CLOSE = `dest_geohash = ANY ($cells) AND depart_at BETWEEN $earliest AND $latest AND ${inBox('pickup', '$ride_pickup')}`;
+const IS_CLOSE = `dest_geohash = ANY ($cells) AND depart_at BETWEEN $earliest AND $latest AND ${inBox('pickup', '$pickupBox')}`;
 
 const TRIPS = `
   SELECT user_id, seats, ${TRIP_COLUMNS} FROM alerts WHERE ${IS_CLOSE}
@@ -45,57 +46,54 @@ const TRIPS = `
 
 const IS_WOMAN = `(SELECT gender = 'female' FROM users WHERE id = t.user_id)`;
 
-/** Whether an `Opening` in parameters is of use to the trip `t`. */
-function suits(opening: string): string {
+/** Whether a ride or an `Opening`, with these free seats and people, is of use to the trip `t`. */
+function suits(ride: string, seats: string, people: string): string {
   return `(
-    ${goesNear(opening)} AND t.seats <= ${opening}_seats
-    AND (NOT ${opening}_girls_only OR ${IS_WOMAN})
-    AND t.user_id <> ALL (${blockedEitherWay(`ANY (${opening}_people)`)})
+    ${goesNear(ride)} AND t.seats <= ${seats} AND (NOT ${ride}.girlsOnly OR ${IS_WOMAN})
+    AND t.user_id <> ALL (${blockedEitherWay(people)})
   )`;
 }
 
 const HAS_HEARD_ENOUGH = `(
-  SELECT count(*) FILTER (WHERE ride_id = $rideId OR trip_id = t.id AND about_id = $aboutId) > 0
+  SELECT count(*) FILTER (WHERE ride_id = $ride.id OR trip_id = t.id AND about_id = $text.aboutId) > 0
     OR count(*) FILTER (WHERE trip_id = t.id AND created_at > $now::timestamptz - interval '1 day')
       >= ${LIMITS.ridesFoundPerDay}
-  FROM notices WHERE mail_thread = ${threadOf('t.user_id', '$thread::text')}
+  FROM notices WHERE mail_thread = ${threadOf('t.user_id', '$mail.thread::text')}
 )`;
 
 // core's lookersToTell.
 const TELL_LOOKERS = saveNoticesFrom(`(
-  SELECT user_id AS "recipientId", id AS "tripId", $rideId::uuid AS "rideId", $aboutId::uuid AS "aboutId",
-    $kind::text AS kind, $title::text AS title, $body::text AS body, $timeZone::text AS "timeZone",
-    $thread AS thread, $rank::int AS rank, $gap::int AS gap
+  SELECT user_id AS "recipientId", id AS "tripId", $ride.id::uuid AS "rideId", $text.aboutId::uuid AS "aboutId",
+    $text.kind::text AS kind, $text.title::text AS title, $text.body::text AS body, $text.timeZone::text AS "timeZone",
+    $mail.thread AS thread, $mail.rank::int AS rank, $mail.gap::int AS gap
   FROM (
-    SELECT DISTINCT ON (user_id) user_id, id, ${timeBetween('t.depart_at', '$ride_time')} AS apart
+    SELECT DISTINCT ON (user_id) user_id, id, ${timeBetween('t.depart_at', '$ride.departAt')} AS apart
     FROM (${TRIPS} OFFSET 0) t
-    WHERE t.user_id <> ALL ($insiders) AND ${suits('$ride')} AND ${suits('$before')} IS NOT TRUE
-      AND NOT ${HAS_HEARD_ENOUGH}
+    WHERE t.user_id <> ALL ($insiders) AND ${suits('$ride', '$seats', 'ANY ($people)')}
+      AND ${suits('$before', '$before.freeSeats', '$before.leaverId')} IS NOT TRUE AND NOT ${HAS_HEARD_ENOUGH}
     ORDER BY user_id, apart, id
   ) nearest_trips
   ORDER BY apart, id LIMIT ${LIMITS.lookersToldAtOnce}
 ) draft`);
 
-function lookerValues({ ride, before }: Offer, now: number): object {
+function lookerValues({ ride, before }: Offer, text: NoticeText, now: number): object {
   const departure = Date.parse(ride.departAt);
   const leeway = NEAR.minutesApart * MINUTE;
   const leavers = before?.leaverId ? [before.leaverId] : [];
   const removed = ride.memberships.filter(({ state }) => state === 'removed');
   return {
+    ride,
+    before,
+    text,
+    mail: mailRuleOf(text),
     now: isoAt(now),
     earliest: isoAt(Math.max(departure - leeway, now + 1)),
     latest: isoAt(departure + leeway),
     cells: cellsIn(boxAround(ride.destination, NEAR.destinationMeters), DESTINATION_PRECISION),
     insiders: [...peopleIdsOf(ride), ...leavers, ...removed.map(({ userId }) => userId)],
-    ride_seats: freeSeats(ride),
-    ride_girls_only: ride.girlsOnly,
-    ride_people: peopleIdsOf(ride),
-    before_seats: before?.freeSeats ?? 0,
-    before_girls_only: before?.girlsOnly,
-    before_people: leavers,
-    ...circleValues('ride_pickup', ride.pickup, MATCH.pickupMeters),
-    ...courseValues('ride', ride),
-    ...courseValues('before', before),
+    seats: freeSeats(ride),
+    people: peopleIdsOf(ride),
+    pickupBox: boxFor(ride.pickup, MATCH.pickupMeters),
   };
 }
 
@@ -114,8 +112,6 @@ export function offerWrites(run: Run): OfferWrites {
     },
 
     tellLookers: (offer, text, now) =>
-      run(TELL_LOOKERS, { ...lookerValues(offer, now), ...text, ...mailRuleOf(text) }).then(
-        (rows) => rows.map(toAddressedNotice),
-      ),
+      run(TELL_LOOKERS, lookerValues(offer, text, now)).then((rows) => rows.map(toAddressedNotice)),
   };
 }

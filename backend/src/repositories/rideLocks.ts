@@ -7,7 +7,6 @@ import { RIDES_BY_ID, toRide } from './rideRows';
 type Id = { id: string };
 
 const RIDE_EXISTS = sql<Id>('SELECT id FROM rides WHERE id = $rideId');
-const LOCK_RIDE = sql('SELECT FROM rides WHERE id = $rideId FOR NO KEY UPDATE');
 
 const LOCK_OF_USER = sql<Id>(`
   SELECT id FROM rides
@@ -41,24 +40,15 @@ const COUNT_WAITING = sql<{ count: number }>(`
   SELECT count(*)::int FROM rides WHERE creator_id = $creatorId AND status IN ('open', 'full', 'driver_assigned')`);
 
 export function rideLocks(run: Run): RideLocks {
-  async function read(ids: string[]): Promise<RideRecord[]> {
-    return ids.length > 0 ? (await run(RIDES_BY_ID, { ids })).map(toRide) : [];
-  }
-
   // Two statements: one that waited for a lock would still see the members from before it.
   async function readAfter(statement: Statement<Id>, values: object): Promise<RideRecord[]> {
-    return read((await run(statement, values)).map(({ id }) => id));
+    const ids = (await run(statement, values)).map(({ id }) => id);
+    return ids.length > 0 ? (await run(RIDES_BY_ID, { ids })).map(toRide) : [];
   }
 
   return {
     // A new ride's id is almost never saved yet, and the short statement says so at half the cost.
     read: async (rideId) => (await readAfter(RIDE_EXISTS, { rideId }))[0] ?? null,
-
-    async lock(rideId) {
-      const [locked, [ride]] = await Promise.all([run(LOCK_RIDE, { rideId }), read([rideId])]);
-      // A ride committed between the two was read without its lock, so it does not exist yet.
-      return locked.length > 0 && ride ? ride : null;
-    },
 
     lockOf: (userId, endedSince) =>
       readAfter(LOCK_OF_USER, { userId, endedSince: isoAt(endedSince) }),

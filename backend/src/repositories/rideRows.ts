@@ -1,6 +1,5 @@
 import type { CarSize, Membership, Place, RideRecord, RideStatus } from '@seatfolk/core';
 import { sql } from '../database/statement';
-import { cellOf, DESTINATION_PRECISION } from '../lib/geohash';
 
 type Route = Record<'pickup' | 'destination', Place>;
 
@@ -29,23 +28,11 @@ export function toRoute(row: RouteRow): Route {
   };
 }
 
-export function routeValues({ pickup, destination }: Route): RouteRow & { dest_geohash: string } {
-  return {
-    pickup_label: pickup.label,
-    pickup_lat: pickup.lat,
-    pickup_lon: pickup.lon,
-    pickup_source_id: pickup.sourceId,
-    destination_label: destination.label,
-    destination_lat: destination.lat,
-    destination_lon: destination.lon,
-    destination_source_id: destination.sourceId,
-    dest_geohash: cellOf(destination, DESTINATION_PRECISION),
-  };
-}
-
-/** A parameter for each column, of the column's name. */
-export function parametersFor(columns: string): string {
-  return columns.replace(/\w+/g, (column) => `$${column}`);
+/** The values of `ROUTE_COLUMNS`, from a parameter that has the two ends. */
+export function routeIn(parameter: string): string {
+  return [`${parameter}.pickup`, `${parameter}.destination`]
+    .map((end) => `${end}.label, ${end}.lat, ${end}.lon, ${end}.sourceId`)
+    .join();
 }
 
 export interface RideRow extends RouteRow {

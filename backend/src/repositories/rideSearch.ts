@@ -11,7 +11,7 @@ import {
 import { sql, type Run } from '../database/statement';
 import { cellsIn, DESTINATION_PRECISION, PICKUP_PRECISION } from '../lib/geohash';
 import type { RideQueries } from '../store';
-import { circleValues, inBox, metersBetween, timeBetween } from './geoSql';
+import { boxFor, inBox, metersBetween, timeBetween } from './geoSql';
 import { LOWEST_ID } from './rideLists';
 import { RIDE_COLUMNS, toRide, type RideRow } from './rideRows';
 
@@ -30,7 +30,7 @@ const CANDIDATES = `
     FROM rides r
     WHERE r.status IN ('open', 'driver_assigned')
       AND r.dest_geohash = ANY ($cells) AND r.depart_at BETWEEN $earliest AND $latest
-      AND ${inBox('r.destination', '$destination')} AND ${inBox('r.pickup', '$pickup')}
+      AND ${inBox('r.destination', '$destinationBox')} AND ${inBox('r.pickup', '$pickupBox')}
       AND ${metersBetween('$pickup', 'r.pickup')} <= ${MATCH.pickupMeters}
       AND r.car_size - r.needs_driver::int - r.seats_taken >= $seats
       AND ($isWoman OR NOT r.girls_only)
@@ -73,7 +73,7 @@ const BOARD_NEARBY = sql<RideRow>(`
   SELECT ${RIDE_COLUMNS} FROM unnest($cells::text[]) AS cell, LATERAL (
     SELECT * FROM rides r
     WHERE r.pickup_geohash = cell AND r.needs_driver AND r.status IN ('open', 'full') AND ${DRIVER_COULD_ACCEPT}
-      AND ${inBox('r.pickup', '$near')} AND ${metersBetween('$near', 'r.pickup')} <= ${MATCH.driverBoardMeters}
+      AND ${inBox('r.pickup', '$box')} AND ${metersBetween('$near', 'r.pickup')} <= ${MATCH.driverBoardMeters}
     ORDER BY r.depart_at, r.id LIMIT $limit
   ) r
   ORDER BY r.depart_at, r.id LIMIT $limit`);
@@ -94,8 +94,10 @@ export function rideSearch(run: Run): Pick<RideQueries, 'fitting' | 'driverBoard
         latest: isoAt(Date.parse(time) + leeway),
         radius,
         cells: cellsIn(boxAround(destination, radius), DESTINATION_PRECISION),
-        ...circleValues('destination', destination, radius),
-        ...circleValues('pickup', pickup, MATCH.pickupMeters),
+        destination,
+        destinationBox: boxFor(destination, radius),
+        pickup,
+        pickupBox: boxFor(pickup, MATCH.pickupMeters),
       });
       return rows.map(toRide);
     },
@@ -114,7 +116,8 @@ export function rideSearch(run: Run): Pick<RideQueries, 'fitting' | 'driverBoard
       const rows = await run(BOARD_NEARBY, {
         ...values,
         cells: cellsIn(boxAround(near, MATCH.driverBoardMeters), PICKUP_PRECISION),
-        ...circleValues('near', near, MATCH.driverBoardMeters),
+        near,
+        box: boxFor(near, MATCH.driverBoardMeters),
       });
       return rows.map(toRide);
     },

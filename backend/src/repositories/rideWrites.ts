@@ -1,42 +1,66 @@
-import { hasEnded, isoAt, membershipOf, type RideRecord } from '@seatfolk/core';
-import { sql, type Run } from '../database/statement';
-import { cellOf, PICKUP_PRECISION } from '../lib/geohash';
+import {
+  boardingOf,
+  hasEnded,
+  isoAt,
+  membershipOf,
+  PLAN_FIELDS,
+  type RideRecord,
+} from '@seatfolk/core';
+import { sql, type Run, type Statement } from '../database/statement';
+import { cellOf, DESTINATION_PRECISION, PICKUP_PRECISION } from '../lib/geohash';
 import type { RideWrites } from '../store';
+import { goesNear } from './geoSql';
 import { MEMBERSHIPS } from './rideLists';
-import { parametersFor, ROUTE_COLUMNS, routeValues } from './rideRows';
+import { ROUTE_COLUMNS, routeIn } from './rideRows';
 
 const ERASED_AT_ONCE = 1000;
 
-const WRITTEN_COLUMNS = `
-  creator_id, ${ROUTE_COLUMNS}, pickup_geohash, dest_geohash, depart_at, time_zone,
-  car_size, needs_driver, girls_only, note, fare_amount, fare_currency,
-  status, seats_taken, others_ever_joined, reminders_passed,
+const PLAN_COLUMNS = `
+  ${ROUTE_COLUMNS}, pickup_geohash, dest_geohash, depart_at, time_zone,
+  car_size, needs_driver, girls_only, note, fare_amount, fare_currency`;
+const PLAN = `
+  ${routeIn('$ride')}, $cells.pickup, $cells.destination, $ride.departAt, $ride.timeZone,
+  $ride.carSize, $ride.needsDriver, $ride.girlsOnly, $ride.note, $ride.fare.amount, $ride.fare.currency`;
+
+const STATE_COLUMNS = `
+  creator_id, status, seats_taken, others_ever_joined, reminders_passed,
   driver_id, driver_confirmed, served_vehicle, updated_at, ended_at`;
+const STATE = `
+  $ride.creatorId, $ride.status, $ride.seatsTaken, $ride.othersEverJoined, $ride.remindersPassed,
+  $ride.driver.userId, $ride.driver.confirmed IS NOT FALSE, $servedVehicle, $ride.updatedAt, $ride.endedAt`;
+
+const BOARDING = `
+  revealed AS (
+    INSERT INTO contact_reveals (user_id, revealed_at)
+    SELECT $boarding.revealedTo::uuid, $now WHERE $boarding.revealedTo IS NOT NULL
+  ), found AS (DELETE FROM alerts t WHERE user_id = $boarding.foundBy AND ${goesNear('$ride')})`;
 
 const INSERT_RIDE = sql(`
-  WITH ride AS (
-    INSERT INTO rides (id, created_at, ${WRITTEN_COLUMNS})
-    VALUES ($id, $updated_at, ${parametersFor(WRITTEN_COLUMNS)})
+  WITH ${BOARDING}, ride AS (
+    INSERT INTO rides (id, created_at, ${PLAN_COLUMNS}, ${STATE_COLUMNS})
+    VALUES ($ride.id, $ride.createdAt, ${PLAN}, ${STATE})
   )
   INSERT INTO memberships (ride_id, user_id, party_size, joined_at, state, is_creator)
-  VALUES ($id, $creator_id, $seats_taken, $updated_at, 'joined', true)`);
+  VALUES ($ride.id, $ride.creatorId, $ride.seatsTaken, $ride.createdAt, 'joined', true)`);
 
-const UPDATE_RIDE = sql(
-  `UPDATE rides SET (${WRITTEN_COLUMNS}) = (${parametersFor(WRITTEN_COLUMNS)}) WHERE id = $id`,
-);
+function updateOf(columns: string, values: string): Statement<object> {
+  return sql(`
+    WITH ${BOARDING},
+      ride AS (UPDATE rides SET (${columns}) = (${values}) WHERE id = $ride.id RETURNING id, updated_at)
+    INSERT INTO memberships AS m (ride_id, user_id, party_size, confirmed, state, joined_at, left_at)
+    SELECT id, "userId", "partySize", confirmed, state, updated_at, CASE WHEN state <> 'joined' THEN updated_at END
+    FROM ride, json_to_recordset($memberships)
+      AS changed ("userId" uuid, "partySize" int, confirmed boolean, state membership_state)
+    ON CONFLICT (ride_id, user_id) DO UPDATE SET
+      party_size = excluded.party_size,
+      confirmed = excluded.confirmed,
+      state = excluded.state,
+      joined_at = CASE WHEN excluded.state = 'joined' AND m.state <> 'joined' THEN excluded.joined_at ELSE m.joined_at END,
+      left_at = CASE WHEN excluded.state <> 'joined' THEN coalesce(m.left_at, excluded.left_at) END`);
+}
 
-const SAVE_MEMBERSHIP = sql(`
-  INSERT INTO memberships AS m (ride_id, user_id, party_size, confirmed, state, joined_at, left_at)
-  VALUES (
-    $rideId, $userId, $partySize, $confirmed, $state::membership_state,
-    $now::timestamptz, CASE WHEN $state <> 'joined' THEN $now END
-  )
-  ON CONFLICT (ride_id, user_id) DO UPDATE SET
-    party_size = $partySize,
-    confirmed = $confirmed,
-    state = $state,
-    joined_at = CASE WHEN $state = 'joined' AND m.state <> 'joined' THEN $now ELSE m.joined_at END,
-    left_at = CASE WHEN $state <> 'joined' THEN coalesce(m.left_at, $now) END`);
+const UPDATE_STATE = updateOf(STATE_COLUMNS, STATE);
+const UPDATE_WHOLE = updateOf(`${PLAN_COLUMNS}, ${STATE_COLUMNS}`, `${PLAN}, ${STATE}`);
 
 const DELETE_MEMBERSHIP = sql(
   'DELETE FROM memberships WHERE ride_id = $rideId AND user_id = $userId',
@@ -65,46 +89,30 @@ const ERASE_FROM_RIDES = sql(`
     updated_at = greatest($now, updated_at + interval '1 ms')
   WHERE id = ANY ($ids)`);
 
-function rideValues(ride: RideRecord): object {
-  const { driver, fare } = ride;
+function cellsOf({ pickup, destination }: RideRecord): object {
   return {
-    id: ride.id,
-    creator_id: ride.creatorId,
-    pickup_geohash: cellOf(ride.pickup, PICKUP_PRECISION),
-    depart_at: ride.departAt,
-    time_zone: ride.timeZone,
-    car_size: ride.carSize,
-    needs_driver: ride.needsDriver,
-    girls_only: ride.girlsOnly,
-    note: ride.note,
-    fare_amount: fare?.amount,
-    fare_currency: fare?.currency,
-    status: ride.status,
-    seats_taken: ride.seatsTaken,
-    others_ever_joined: ride.othersEverJoined,
-    reminders_passed: ride.remindersPassed,
-    driver_id: driver?.userId,
-    driver_confirmed: driver?.confirmed ?? true,
-    served_vehicle: hasEnded(ride.status) ? driver?.vehicle : null,
-    updated_at: ride.updatedAt,
-    ended_at: ride.endedAt,
-    ...routeValues(ride),
+    pickup: cellOf(pickup, PICKUP_PRECISION),
+    destination: cellOf(destination, DESTINATION_PRECISION),
   };
 }
 
 export function rideWrites(run: Run): RideWrites {
   return {
-    save(before, after) {
-      void run(before ? UPDATE_RIDE : INSERT_RIDE, rideValues(after));
-      if (!before) return;
-      const rideId = after.id;
-      // A membership that a change left alone is the very same object.
-      for (const membership of after.memberships) {
-        if (!before.memberships.includes(membership))
-          void run(SAVE_MEMBERSHIP, { rideId, now: after.updatedAt, ...membership });
-      }
-      for (const { userId } of before.memberships) {
-        if (!membershipOf(after, userId)) void run(DELETE_MEMBERSHIP, { rideId, userId });
+    save(before, ride, now) {
+      // What a change left alone is the very same object.
+      const isPlanKept = PLAN_FIELDS.every((field) => ride[field] === before?.[field]);
+      const changed = ride.memberships.filter((one) => !before?.memberships.includes(one));
+      const update = isPlanKept ? UPDATE_STATE : UPDATE_WHOLE;
+      void run(before ? update : INSERT_RIDE, {
+        ride,
+        cells: isPlanKept ? null : cellsOf(ride),
+        servedVehicle: hasEnded(ride.status) ? ride.driver?.vehicle : null,
+        memberships: JSON.stringify(changed),
+        boarding: boardingOf(before, ride),
+        now: isoAt(now),
+      });
+      for (const { userId } of before?.memberships ?? []) {
+        if (!membershipOf(ride, userId)) void run(DELETE_MEMBERSHIP, { rideId: ride.id, userId });
       }
     },
 

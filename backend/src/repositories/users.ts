@@ -5,28 +5,32 @@ import type { StoredUser, UserQueries, UserWrites } from '../store';
 import { blockedEitherWay } from './blocks';
 import { HELD_RIDE, LIVE_SEATS } from './rideLists';
 
-/** Before Profile Setup the name is null, as is all the profile. */
-interface UserRow extends Omit<Profile, 'name' | 'pushEnabled'> {
+interface UserRow {
   id: string;
   email: string;
   created_at: Date;
-  name: string | null;
-  push_enabled: boolean;
+  profile: Profile | null;
 }
 
 export type StoredUserRow = UserRow & { blocked_ids: string[] };
 
-const USER_COLUMNS =
-  'u.id, u.email, u.created_at, u.name, u.phone, u.whatsapp, u.gender, u.role, u.vehicle, u.push_enabled';
+/** Before Profile Setup the name is null, as is all the profile. */
+export const PROFILE = `
+  CASE WHEN u.name IS NOT NULL THEN json_build_object(
+    'name', u.name, 'phone', u.phone, 'whatsapp', u.whatsapp, 'gender', u.gender,
+    'role', u.role, 'vehicle', u.vehicle, 'pushEnabled', u.push_enabled
+  ) END AS profile`;
+
+const USER_COLUMNS = `u.id, u.email, u.created_at, ${PROFILE}`;
 export const STORED_USER_COLUMNS = `${USER_COLUMNS}, ${blockedEitherWay('u.id')} AS blocked_ids`;
 
 function toUser(row: UserRow): User {
-  const { id, email, name, phone, whatsapp, gender, role, vehicle } = row;
-  const profile =
-    name === null
-      ? null
-      : { name, phone, whatsapp, gender, role, vehicle, pushEnabled: row.push_enabled };
-  return { id, email, createdAt: row.created_at.toISOString(), profile };
+  return {
+    id: row.id,
+    email: row.email,
+    createdAt: row.created_at.toISOString(),
+    profile: row.profile,
+  };
 }
 
 export function toStoredUser(row: StoredUserRow): StoredUser {
@@ -66,9 +70,8 @@ export function userQueries(run: Run): UserQueries {
 }
 
 // NO KEY lets other transactions' foreign keys to this user pass, which would otherwise deadlock.
-const LOCK = sql<UserRow>(
-  `SELECT ${USER_COLUMNS} FROM users u WHERE id = $userId FOR NO KEY UPDATE`,
-);
+export const LOCKED_USER = '(SELECT * FROM users WHERE id = $userId FOR NO KEY UPDATE) u';
+const LOCK = sql<UserRow>(`SELECT ${USER_COLUMNS} FROM ${LOCKED_USER}`);
 
 const COMMITMENTS = sql<Commitments>(`
   SELECT
@@ -76,14 +79,6 @@ const COMMITMENTS = sql<Commitments>(`
     EXISTS (
       SELECT FROM rides WHERE id = ANY (ARRAY(${LIVE_SEATS})) AND girls_only
     ) AS "onGirlsOnlyRide"`);
-
-const NTH_LATEST_REVEAL = sql<{ revealed_at: Date }>(`
-  SELECT revealed_at FROM contact_reveals WHERE user_id = $userId AND revealed_at > $since
-  ORDER BY revealed_at DESC OFFSET $nth - 1 LIMIT 1`);
-
-const RECORD_REVEAL = sql(
-  'INSERT INTO contact_reveals (user_id, revealed_at) VALUES ($userId, $now)',
-);
 
 const SAVE_PROFILE = sql(`
   UPDATE users SET (name, phone, whatsapp, gender, role, vehicle, push_enabled)
@@ -97,11 +92,6 @@ export function userWrites(run: Run): UserWrites {
   return {
     lock: async (userId) => (await run(LOCK, { userId })).map(toUser)[0] ?? null,
     commitmentsOf: async (userId) => (await run(COMMITMENTS, { userId }))[0] as Commitments,
-    async nthLatestReveal(userId, nth, since) {
-      const [row] = await run(NTH_LATEST_REVEAL, { userId, nth, since: isoAt(since) });
-      return row?.revealed_at.getTime() ?? null;
-    },
-    recordReveal: (userId, now) => void run(RECORD_REVEAL, { userId, now: isoAt(now) }),
     saveProfile: (userId, profile) => void run(SAVE_PROFILE, { userId, ...profile }),
     delete: (user) => void run(DELETE, user),
   };

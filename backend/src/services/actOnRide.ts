@@ -1,5 +1,6 @@
 import {
   applyAction,
+  boardingOf,
   DAY,
   giveUp,
   NOT_AVAILABLE,
@@ -11,7 +12,6 @@ import {
   type RideAction,
   type RideRecord,
 } from '@seatfolk/core';
-import type { Transaction } from '../store';
 import { asActor } from './actors';
 import { announced } from './announcer';
 import type { Context } from './context';
@@ -21,10 +21,6 @@ function existing(ride: RideRecord | null | undefined): RideRecord {
   return ride;
 }
 
-function lockInOrder(tx: Transaction, rideIds: string[]): Promise<(RideRecord | null)[]> {
-  return Promise.all(rideIds.toSorted().map((rideId) => tx.rides.lock(rideId)));
-}
-
 function transact(
   context: Context,
   asker: Actor,
@@ -32,17 +28,13 @@ function transact(
   action: RideAction,
 ): Promise<Ride> {
   const { clock, config } = context;
-  const revealsContacts = action.type === 'join' || action.type === 'accept';
   const ownId = action.type === 'join' ? action.replaces : undefined;
+  const rideIds = ownId ? [rideId, ownId] : [rideId];
 
   return announced(context, async (tx, announcer) => {
-    const [user, dailyLimitFrom, commitments, rides] = await Promise.all([
-      tx.users.lock(asker.id),
-      revealsContacts
-        ? tx.users.nthLatestReveal(asker.id, config.joinsPerDay, clock() - DAY)
-        : null,
+    const [{ user, rides, nthLatestReveal }, commitments] = await Promise.all([
+      tx.lockForAction(asker.id, rideIds, { nth: config.joinsPerDay, since: clock() - DAY }),
       action.type === 'accept' ? tx.users.commitmentsOf(asker.id) : undefined,
-      lockInOrder(tx, ownId ? [rideId, ownId] : [rideId]),
     ]);
     const actor = asActor(user, asker.blockedIds);
     const now = clock();
@@ -51,10 +43,10 @@ function transact(
     const reply = viewAfterActing(after, actor, now);
     if (after === before) return reply;
 
-    if (dailyLimitFrom !== null) {
+    if (nthLatestReveal !== null && boardingOf(before, after).revealedTo) {
       const message = `You can join or accept ${config.joinsPerDay} rides a day. Try again later.`;
       throw new RefusalError(refusal('rate_limited', message), {
-        retryAfterMs: dailyLimitFrom + DAY - now,
+        retryAfterMs: nthLatestReveal + DAY - now,
       });
     }
     if (ownId) {
@@ -62,8 +54,6 @@ function transact(
       announcer.save({ before: own, after: giveUp(own, actor, now), actorId: actor.id });
     }
     announcer.save({ before, after, actorId: actor.id });
-    if (revealsContacts) tx.users.recordReveal(actor.id, now);
-    if (action.type === 'join') tx.alerts.removeFitting(actor.id, after);
     return reply;
   });
 }

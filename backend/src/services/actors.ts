@@ -2,7 +2,7 @@ import { refusal, RefusalError, UNAUTHENTICATED, type Actor, type User } from '@
 import type { Store } from '../store';
 
 /** A null user is one whose account was deleted while their request waited for its lock. */
-export function asActor(user: User | null, blockedIds: string[]): Actor {
+export function asActor(user: Pick<User, 'id' | 'profile'> | null, blockedIds: string[]): Actor {
   if (!user) throw new RefusalError(UNAUTHENTICATED);
   if (!user.profile)
     throw new RefusalError(refusal('profile_required', 'Set up your profile first.'));

@@ -36,10 +36,11 @@ export async function announced<T>(
     const announcer: Announcer = {
       save(change) {
         if (change.after === change.before) return;
-        tx.rides.save(change.before, change.after);
+        const now = clock();
+        tx.rides.save(change.before, change.after, now);
         const offer = offerOf(change);
         if (offer) tx.offers.add(offer);
-        const { events, userIds, notices } = announcementOf(change, clock());
+        const { events, userIds, notices } = announcementOf(change, now);
         messages.push([{ kind: 'ride', rideId: change.after.id, events, userIds }]);
         announcer.tell(notices);
       },

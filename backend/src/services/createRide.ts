@@ -37,7 +37,6 @@ export function createRide(
         waitingRides,
       });
       announcer.save({ before: null, after, actorId: actor.id });
-      tx.alerts.removeFitting(actor.id, after);
       return { ride: viewAfterActing(after, actor, now), isNew: true };
     }),
   );

@@ -35,9 +35,6 @@ export interface UserQueries {
 export interface UserWrites {
   lock(userId: string): Promise<User | null>;
   commitmentsOf(userId: string): Promise<Commitments>;
-  /** The time of the person's `nth` latest join or accept after `since`, if there were so many. */
-  nthLatestReveal(userId: string, nth: number, since: number): Promise<number | null>;
-  recordReveal(userId: string, now: number): void;
   saveProfile(userId: string, profile: Profile): void;
   /** Also deletes all else of theirs but rides, and takes their name out of others' notices. */
   delete(user: User): void;

@@ -18,7 +18,7 @@ import type {
   NoticeWrites,
   OfferWrites,
 } from './notices';
-import type { RideLocks, RideQueries, RideWrites } from './rides';
+import type { LockForAction, RideLocks, RideQueries, RideWrites } from './rides';
 
 export type * from './accounts';
 export type * from './notices';
@@ -32,6 +32,7 @@ export type * from './rides';
  * the promises of those that give one are to be awaited after it.
  */
 export interface Transaction {
+  lockForAction: LockForAction;
   rides: RideLocks & RideWrites;
   notices: NoticeWrites;
   offers: OfferWrites;

@@ -49,6 +49,4 @@ export interface AlertQueries {
 export interface AlertWrites extends AlertQueries {
   add(userId: string, alert: Alert): void;
   remove(userId: string, alertId: string): void;
-  /** Removes the person's alerts for which `goesNear` holds of this ride. */
-  removeFitting(userId: string, ride: RideRecord): void;
 }

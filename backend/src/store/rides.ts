@@ -1,4 +1,12 @@
-import type { Actor, ListPosition, Point, RideRecord, SearchQuery, Segment } from '@seatfolk/core';
+import type {
+  Actor,
+  ListPosition,
+  Point,
+  RideRecord,
+  SearchQuery,
+  Segment,
+  User,
+} from '@seatfolk/core';
 
 export interface PageWindow {
   /** The last ride of the page before. */
@@ -27,9 +35,20 @@ export interface RideQueries {
   countCompleted(userId: string): Promise<number>;
 }
 
+/** Locks a person and rides, and gives those that exist. */
+export type LockForAction = (
+  userId: string,
+  rideIds: string[],
+  reveals: { nth: number; since: number },
+) => Promise<{
+  user: Pick<User, 'id' | 'profile'> | null;
+  rides: RideRecord[];
+  /** The time of the person's `nth` latest join or accept after `since`, if there were so many. */
+  nthLatestReveal: number | null;
+}>;
+
 export interface RideLocks {
   read(rideId: string): Promise<RideRecord | null>;
-  lock(rideId: string): Promise<RideRecord | null>;
   /** The rides that the person drives or has a membership on, but for those that ended before then. */
   lockOf(userId: string, endedSince: number): Promise<RideRecord[]>;
   /** Rides that `endIfOverdue` would end. Those that someone else has locked are passed over. */
@@ -40,8 +59,11 @@ export interface RideLocks {
 }
 
 export interface RideWrites {
-  /** A new ride fails the transaction with `RIDE_ID_TAKEN` if another one saved its id first. */
-  save(before: RideRecord | null, after: RideRecord): void;
+  /**
+   * Also records the change's `boardingOf`. A new ride fails the transaction with `RIDE_ID_TAKEN` if
+   * another one saved its id first.
+   */
+  save(before: RideRecord | null, after: RideRecord, now: number): void;
   /** `withoutPerson` for a batch of rides that ended before then. False once there were none. */
   eraseFromPast(userId: string, endedBefore: number, now: number): Promise<boolean>;
 }

@@ -114,8 +114,8 @@ function seatParty(ride: RideRecord, actor: Actor, partySize: number): Revision 
   if (partySize > held + freeSeats(ride)) throw new RefusalError(SEATS_TAKEN);
   const confirmed = own?.state === 'joined' && own.confirmed;
   return {
-    ...withMembership(ride, { ...personOf(actor), confirmed, partySize, state: 'joined' }),
     othersEverJoined: ride.othersEverJoined || actor.id !== ride.creatorId,
+    ...withMembership(ride, { state: 'joined', partySize, confirmed, ...personOf(actor) }),
   };
 }
 

@@ -72,7 +72,7 @@ export function draftFor(
   text: NoticeText,
   nextStep?: string | null,
 ): NoticeDraft {
-  return { ...text, recipientId, body: nextStep ? `${text.body} ${nextStep}` : text.body };
+  return { recipientId, ...text, body: nextStep ? `${text.body} ${nextStep}` : text.body };
 }
 
 /** `name` is null once the account is gone. */

@@ -2,7 +2,7 @@ import pLimit from 'p-limit';
 import type { Perishable, Store, Transaction } from '../../../backend/src/store';
 import { alertQueries, alertWrites, offerWrites } from './looking';
 import { mailQueries, noticeQueries, noticeWrites } from './notices';
-import { rideQueries, rideWrites } from './rides';
+import { actionLocks, rideQueries, rideWrites } from './rides';
 import { codeQueries, codeWrites, passkeyQueries, sessionQueries } from './signIn';
 import { deleteWhere, Tables, type AtCommit } from './tables';
 import {
@@ -16,6 +16,7 @@ import {
 
 function transactionOn(tables: Tables, atCommit: AtCommit): Transaction {
   return {
+    lockForAction: actionLocks(tables),
     rides: rideWrites(tables, atCommit),
     notices: noticeWrites(tables, atCommit),
     offers: offerWrites(tables, atCommit),

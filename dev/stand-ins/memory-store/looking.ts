@@ -1,7 +1,6 @@
 import {
   draftFor,
   earliestFirst,
-  goesNear,
   joinedMembers,
   lookersToTell,
   searchLike,
@@ -11,7 +10,7 @@ import {
 } from '@seatfolk/core';
 import type { AlertQueries, AlertWrites, OfferWrites } from '../../../backend/src/store';
 import { addNotice } from './notices';
-import { deleteWhere, rowsOf, type AtCommit, type Tables } from './tables';
+import { rowsOf, type AtCommit, type Tables } from './tables';
 
 export function alertQueries({ alerts }: Tables): AlertQueries {
   return {
@@ -29,10 +28,6 @@ export function alertWrites(tables: Tables, atCommit: AtCommit): AlertWrites {
     ...alertQueries(tables),
     add: (userId, alert) => void atCommit(() => alerts.set(userId + alert.id, { userId, alert })),
     remove: (userId, alertId) => void atCommit(() => alerts.delete(userId + alertId)),
-    removeFitting: (userId, ride) =>
-      void atCommit(() =>
-        deleteWhere(alerts, (row) => row.userId === userId && goesNear(ride, row.alert)),
-      ),
   };
 }
 

@@ -1,7 +1,10 @@
+import { randomUUID } from 'node:crypto';
 import {
+  boardingOf,
   earliestFirst,
   endIfOverdue,
   fitOf,
+  goesNear,
   isOnDriverBoard,
   isWaiting,
   peopleIdsOf,
@@ -16,8 +19,13 @@ import {
   type Ride,
   type RideRecord,
 } from '@seatfolk/core';
-import type { PageWindow, RideQueries, Transaction } from '../../../backend/src/store';
-import type { AtCommit, Tables } from './tables';
+import type {
+  LockForAction,
+  PageWindow,
+  RideQueries,
+  Transaction,
+} from '../../../backend/src/store';
+import { deleteWhere, rowsOf, type AtCommit, type Tables } from './tables';
 
 function pageOf(
   rides: RideRecord[],
@@ -63,7 +71,19 @@ export function rideQueries(tables: Tables): RideQueries {
   };
 }
 
-/** Transactions run one at a time, so locking is plain reading. */
+// Transactions run one at a time, so locking is plain reading.
+
+export function actionLocks(tables: Tables): LockForAction {
+  return async (userId, rideIds, { nth, since }) => ({
+    user: tables.users.get(userId) ?? null,
+    rides: rideIds.flatMap((rideId) => tables.ride(rideId) ?? []),
+    nthLatestReveal:
+      rowsOf(tables.reveals, userId)
+        .filter(({ at }) => at > since)
+        .at(-nth)?.at ?? null,
+  });
+}
+
 export function rideWrites(tables: Tables, atCommit: AtCommit): Transaction['rides'] {
   const ridesOf = (userId: string): RideRecord[] =>
     tables.ridesWhere((ride) => roleOn(ride, userId) !== 'none');
@@ -73,7 +93,6 @@ export function rideWrites(tables: Tables, atCommit: AtCommit): Transaction['rid
 
   return {
     read: async (rideId) => tables.ride(rideId),
-    lock: async (rideId) => tables.ride(rideId),
     lockOf: async (userId, since) => ridesOf(userId).filter((ride) => !endedBefore(since, ride)),
     lockOverdue: async (now, limit) =>
       tables.ridesWhere((ride) => endIfOverdue(ride, now) !== ride).slice(0, limit),
@@ -81,7 +100,14 @@ export function rideWrites(tables: Tables, atCommit: AtCommit): Transaction['rid
       tables.ridesWhere((ride) => remind(ride, now).after !== ride).slice(0, limit),
     countWaiting: async (creatorId) =>
       tables.ridesWhere((ride) => ride.creatorId === creatorId && isWaiting(ride.status)).length,
-    save: (_before, after) => put(after),
+    save(before, after, at) {
+      const { revealedTo, foundBy } = boardingOf(before, after);
+      put(after);
+      void atCommit(() => {
+        if (revealedTo) tables.reveals.set(randomUUID(), { userId: revealedTo, at });
+        deleteWhere(tables.alerts, (row) => row.userId === foundBy && goesNear(after, row.alert));
+      });
+    },
     async eraseFromPast(userId, time, now) {
       const past = ridesOf(userId).filter((ride) => endedBefore(time, ride));
       for (const ride of past) put(withoutPerson(ride, userId, now));

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { commitmentsIn, isoAt, mailboxOf, roleOn, type User } from '@seatfolk/core';
 import type {
   BanQueries,
@@ -49,16 +48,11 @@ function deleteUser(tables: Tables, { id, email }: User): void {
 }
 
 export function userWrites(tables: Tables, atCommit: AtCommit): UserWrites {
-  const { users, rides, reveals } = tables;
+  const { users, rides } = tables;
   return {
     lock: async (userId) => users.get(userId) ?? null,
     commitmentsOf: async (userId) =>
       commitmentsIn([...rides.values()].map((ride) => ({ ...ride, viewer: roleOn(ride, userId) }))),
-    nthLatestReveal: async (userId, nth, since) =>
-      rowsOf(reveals, userId)
-        .filter(({ at }) => at > since)
-        .at(-nth)?.at ?? null,
-    recordReveal: (userId, at) => void atCommit(() => reveals.set(randomUUID(), { userId, at })),
     saveProfile(userId, profile) {
       const user = users.get(userId);
       if (user) void atCommit(() => users.set(userId, { ...user, profile }));
