@@ -16,6 +16,7 @@ import { alertQueries, alertWrites } from './repositories/alerts';
 import { banQueries } from './repositories/bans';
 import { blockQueries, blockWrites } from './repositories/blocks';
 import { codeQueries, codeWrites } from './repositories/codes';
+import { driverBoard } from './repositories/driverBoard';
 import { mailQueries } from './repositories/mailQueue';
 import { noticeQueries, noticeWrites } from './repositories/notices';
 import { offerWrites } from './repositories/offers';
@@ -49,7 +50,11 @@ function explain(error: unknown): never {
 export function createPostgresStore(databaseUrl: string, logger: Logger): Store {
   const database = openDatabase(databaseUrl, logger, explain);
   return {
-    rides: { ...rideLists(database.run), ...rideSearch(database.run) },
+    rides: {
+      ...rideLists(database.run),
+      ...rideSearch(database.run),
+      ...driverBoard(database.run),
+    },
     notices: noticeQueries(database.run),
     mail: mailQueries(database.run),
     alerts: alertQueries(database.run),

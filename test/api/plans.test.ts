@@ -23,10 +23,11 @@ test.each(['never analysed', 'analysed while empty'])(
       'SELECT indexrelid::regclass::text AS name, pg_get_indexdef(indexrelid, 1, true) AS first FROM pg_index',
     );
     const firstColumn = Object.fromEntries(
-      rows.map(({ name, first }) => [name, first.replace(/.*\((\w+)\)/, '$1')]),
+      rows.map(({ name, first }) => [name, first.replace(/^\w+\((\w+).*/, '$1')]),
     );
     const readsAll = (node) =>
       node['Node Type'] === 'Seq Scan' ||
+      (node['Index Name'] === 'rides_search' && !node['Order By']) ||
       (node['Index Name'] && !node['Index Cond']?.includes(`(${firstColumn[node['Index Name']]}`));
 
     const faults = [];

@@ -1,7 +1,7 @@
 import { runner } from 'node-pg-migrate';
 import type { ClientBase, DatabaseError } from 'pg';
 
-export const LATEST_MIGRATION = '0008_bounded_lists';
+export const LATEST_MIGRATION = '0009_ranked_search';
 
 const UNDEFINED_TABLE = '42P01';
 

@@ -1,23 +1,9 @@
-import {
-  boxAround,
-  DISTANCE_STEPS_PER_METER,
-  EARTH_RADIUS_METERS,
-  MATCH,
-  NEAR,
-  type Box,
-  type Point,
-} from '@seatfolk/core';
+import { DISTANCE_STEPS_PER_METER, EARTH_RADIUS_METERS, MATCH, NEAR } from '@seatfolk/core';
 
 /** A point is a parameter such as `$ride.pickup`, or the stem of two columns such as `r.pickup`. */
 function coordinatesOf(point: string): [lat: string, lon: string] {
   const stem = point.startsWith('$') ? `${point}.` : `${point}_`;
   return [`${stem}lat::float8`, `${stem}lon::float8`];
-}
-
-/** What `inBox` reads. Across the date line, it takes in every longitude. */
-export function boxFor(centre: Point, meters: number): Box {
-  const box = boxAround(centre, meters);
-  return box.west <= -180 || box.east >= 180 ? { ...box, west: -180, east: 180 } : box;
 }
 
 /** A test that an index can apply, for a circle that `metersBetween` then tests exactly. */

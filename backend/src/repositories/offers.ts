@@ -14,11 +14,13 @@ import {
 } from '@seatfolk/core';
 import { sql, type Run } from '../database/statement';
 import { cellsIn, DESTINATION_PRECISION } from '../lib/geohash';
+import { boxFor } from '../lib/regions';
 import type { OfferWrites } from '../store';
 import { blockedEitherWay } from './blocks';
-import { boxFor, goesNear, inBox, timeBetween } from './geoSql';
+import { goesNear, inBox, timeBetween } from './geoSql';
 import { saveNoticesFrom, threadOf, toAddressedNotice } from './notices';
 import { RIDES_BY_ID, toRide } from './rideRows';
+import { isIndexedAt, leavesNearestTo } from './searchIndexSql';
 
 const ADD = sql(`
   INSERT INTO ride_offers (ride_id, before, leaver_id)
@@ -33,16 +35,6 @@ const TAKE = sql<{ ride_id: string; before: Opening | null }>(`
     RETURNING *
   )
   SELECT ride_id, before || jsonb_build_object('leaverId', leaver_id) AS before FROM taken ORDER BY id`);
-
-const TRIP_COLUMNS = 'id, depart_at, pickup_lat, pickup_lon, destination_lat, destination_lon';
-const IS_CLOSE = `dest_geohash = ANY ($cells) AND depart_at BETWEEN $earliest AND $latest AND ${inBox('pickup', '$pickupBox')}`;
-
-const TRIPS = `
-  SELECT user_id, seats, ${TRIP_COLUMNS} FROM alerts WHERE ${IS_CLOSE}
-  UNION ALL
-  SELECT creator_id, seats_taken, ${TRIP_COLUMNS} FROM rides
-  WHERE ${IS_CLOSE} AND status = 'open'
-    AND (SELECT count(*) FILTER (WHERE state = 'joined') FROM memberships WHERE ride_id = rides.id) = 1`;
 
 const IS_WOMAN = `(SELECT gender = 'female' FROM users WHERE id = t.user_id)`;
 
@@ -61,16 +53,45 @@ const HAS_HEARD_ENOUGH = `(
   FROM notices WHERE mail_thread = ${threadOf('t.user_id', '$mail.thread::text')}
 )`;
 
+const TRIP_COLUMNS = `
+  id, depart_at, pickup_lat, pickup_lon, destination_lat, destination_lon,
+  ${timeBetween('depart_at', '$ride.departAt')} AS apart`;
+
+// Sorted first, so that people are looked up only until there are enough. OFFSET keeps that order.
+const CLOSE_ALERTS = `
+  SELECT user_id, seats, ${TRIP_COLUMNS} FROM alerts
+  WHERE dest_geohash = ANY ($cells) AND depart_at BETWEEN $region.earliest AND $region.latest
+    AND ${inBox('pickup', '$pickupBox')}
+  ORDER BY apart, id OFFSET 0`;
+
+const CLOSE_LONE_RIDES = `
+  SELECT creator_id AS user_id, seats_taken AS seats, ${TRIP_COLUMNS} FROM rides r
+  WHERE ${isIndexedAt(`'open'`, '$region', '$pickupBox')}
+    AND (SELECT count(*) FILTER (WHERE state = 'joined') FROM memberships WHERE ride_id = r.id) = 1`;
+
+/** So many trips belong to at least as many people as are told at once. */
+const ENOUGH_TRIPS =
+  LIMITS.lookersToldAtOnce * Math.max(LIMITS.alertsPerUser, LIMITS.waitingRidesPerUser);
+
+function firstToTell(trips: string, order: string): string {
+  return `(
+    SELECT user_id, id, apart FROM (${trips}) t
+    WHERE t.user_id <> ALL ($insiders) AND ${suits('$ride', '$seats', 'ANY ($people)')}
+      AND ${suits('$before', '$before.freeSeats', '$before.leaverId')} IS NOT TRUE AND NOT ${HAS_HEARD_ENOUGH}
+    ORDER BY ${order} FETCH FIRST ${ENOUGH_TRIPS} ROWS WITH TIES
+  )`;
+}
+
 // core's lookersToTell.
 const TELL_LOOKERS = saveNoticesFrom(`(
   SELECT user_id AS "recipientId", id AS "tripId", $ride.id::uuid AS "rideId", $text.aboutId::uuid AS "aboutId",
     $text.kind::text AS kind, $text.title::text AS title, $text.body::text AS body, $text.timeZone::text AS "timeZone",
     $mail.thread AS thread, $mail.rank::int AS rank, $mail.gap::int AS gap
   FROM (
-    SELECT DISTINCT ON (user_id) user_id, id, ${timeBetween('t.depart_at', '$ride.departAt')} AS apart
-    FROM (${TRIPS} OFFSET 0) t
-    WHERE t.user_id <> ALL ($insiders) AND ${suits('$ride', '$seats', 'ANY ($people)')}
-      AND ${suits('$before', '$before.freeSeats', '$before.leaverId')} IS NOT TRUE AND NOT ${HAS_HEARD_ENOUGH}
+    SELECT DISTINCT ON (user_id) * FROM (
+      ${firstToTell(CLOSE_ALERTS, 'apart, id')}
+      UNION ALL ${firstToTell(CLOSE_LONE_RIDES, leavesNearestTo('$ride.departAt'))}
+    ) trips
     ORDER BY user_id, apart, id
   ) nearest_trips
   ORDER BY apart, id LIMIT ${LIMITS.lookersToldAtOnce}
@@ -87,8 +108,11 @@ function lookerValues({ ride, before }: Offer, text: NoticeText, now: number): o
     text,
     mail: mailRuleOf(text),
     now: isoAt(now),
-    earliest: isoAt(Math.max(departure - leeway, now + 1)),
-    latest: isoAt(departure + leeway),
+    region: {
+      earliest: isoAt(Math.max(departure - leeway, now + 1)),
+      latest: isoAt(departure + leeway),
+      ...boxFor(ride.destination, NEAR.destinationMeters),
+    },
     cells: cellsIn(boxAround(ride.destination, NEAR.destinationMeters), DESTINATION_PRECISION),
     insiders: [...peopleIdsOf(ride), ...leavers, ...removed.map(({ userId }) => userId)],
     seats: freeSeats(ride),

@@ -12,6 +12,13 @@ export const LIVE_MEMBERSHIPS = `${MEMBERSHIPS} AND ride_ended_at IS NULL`;
 export const LIVE_SEATS = `${LIVE_MEMBERSHIPS} AND state = 'joined'`;
 export const HELD_RIDE = `SELECT id FROM rides WHERE driver_id = $userId AND status IN ('driver_assigned', 'in_progress')`;
 
+/** The person is not on the ride, was not removed from it, and is kept from nobody on it. */
+export const IS_WELCOME = `
+  coalesce(r.driver_id <> $userId AND r.driver_id <> ALL ($blockedIds), true) AND (
+    SELECT bool_or(user_id = $userId AND state <> 'left' OR user_id = ANY ($blockedIds) AND state = 'joined')
+    FROM memberships WHERE ride_id = r.id
+  ) IS NOT TRUE`;
+
 function upcoming(rideIds: string): Statement<RideRow> {
   return sql(`
     SELECT ${RIDE_COLUMNS} FROM rides r
