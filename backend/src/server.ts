@@ -46,6 +46,7 @@ export async function startServer(parts: Parts): Promise<RunningServer> {
 
   const app = createApp(context);
   const http = createHttpServer(app, admission.guard(app));
+  http.on('connection', admission.onConnection);
   realtime.attach(http);
   await once(http.listen({ port: config.port, host: config.host, backlog: 4096 }), 'listening');
   const jobs = [

@@ -1,11 +1,12 @@
 import { EventEmitter } from 'node:events';
+import { setImmediate as endOfTurn } from 'node:timers/promises';
 import { beforeEach, expect, test, vi } from 'vitest';
 import { createAdmission } from './admission';
 
 let admission, served, refused, arrive;
 
 beforeEach(() => {
-  vi.useFakeTimers();
+  vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout', 'performance'] });
   [served, refused] = [[], []];
   admission = createAdmission();
   const listener = admission.guard((_request, response) => served.push(response));
@@ -57,6 +58,30 @@ test('requests that stall give up their places, and those whose clients left are
   arrive(1);
   vi.advanceTimersByTime(500);
   expect(served).toHaveLength(129);
+});
+
+async function connectInEachTurn(turns) {
+  for (let turn = 0; turn < turns; turn++) {
+    admission.onConnection();
+    await endOfTurn();
+  }
+}
+
+test('no work is started while connections keep coming', async () => {
+  await connectInEachTurn(1);
+  arrive(3);
+  await connectInEachTurn(20);
+  expect(served).toHaveLength(0);
+  await endOfTurn();
+  expect(served).toHaveLength(3);
+});
+
+test('connections that never stop coming hold work up only for a while', async () => {
+  await connectInEachTurn(1);
+  arrive(3);
+  vi.advanceTimersByTime(200);
+  await connectInEachTurn(1);
+  expect(served).toHaveLength(3);
 });
 
 test('the server is busy only while many wait for a reply', () => {

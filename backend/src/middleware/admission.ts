@@ -1,5 +1,6 @@
 import type { RequestListener, ServerResponse } from 'node:http';
-import { refusal, REFUSAL_STATUS } from '@seatfolk/core';
+import { setImmediate as endOfTurn } from 'node:timers/promises';
+import { createTurningAway } from './turningAway';
 
 const BUSY_FROM = 16;
 const SERVED_AT_ONCE = 128;
@@ -10,36 +11,31 @@ const PLACE_HELD_MS = 500;
 const BURST = { length: 2000, lastsMs: 1500 };
 const STANDING_LINE_LENGTH = 32;
 
-/** Without a pause, clients that retry at once would leave no time for the others. */
-const REFUSAL_PAUSE_MS = 150;
-const BUSY = JSON.stringify(
-  refusal('unavailable', 'Seatfolk is busy right now. Try again in a moment.'),
-);
-
-const BUSY_HEADERS = {
-  'Content-Type': 'application/json',
-  'Content-Length': Buffer.byteLength(BUSY),
-  'Cache-Control': 'no-store',
-  'Retry-After': 1,
-};
-
-function refuse(response: ServerResponse): void {
-  response.writeHead(REFUSAL_STATUS.unavailable, BUSY_HEADERS).end(BUSY);
-}
+/** The longest that work is put off for new connections at a stretch. */
+const ACCEPTING_MS = 200;
 
 type Waiting = [serve: () => void, response: ServerResponse];
 
 export interface Admission {
   /** Takes on only as much as gets done. It stands before Express, so that a refusal costs little. */
   guard(listener: RequestListener): RequestListener;
+  /**
+   * Node accepts one connection in each turn of its loop, and a busy loop turns so slowly that a crowd
+   * would wait unseen for seconds. So while connections keep coming, no more work is started.
+   */
+  onConnection(): void;
   /** Whether so many people are waiting for a reply that background work should give way. */
   isBusy(): boolean;
 }
 
 export function createAdmission(): Admission {
+  const turnAway = createTurningAway();
   const line: Waiting[] = [];
   let lineFormedAt = 0;
   let serving = 0;
+  let connections = 0;
+  let isAccepting = false;
+  const hasRoom = (): boolean => serving < SERVED_AT_ONCE && !isAccepting;
 
   function admit(...[serve, response]: Waiting): void {
     serving++;
@@ -48,30 +44,45 @@ export function createAdmission(): Admission {
       clearTimeout(timer);
       response.off('close', makeRoom);
       serving--;
-      admitNext();
+      admitWaiting();
     }
     response.on('close', makeRoom);
     serve();
   }
 
-  function admitNext(): void {
-    let next = line.shift();
-    while (next?.[1].req.socket.destroyed) next = line.shift();
-    if (next) admit(...next);
+  function admitWaiting(): void {
+    while (hasRoom() && line.length > 0) {
+      const [serve, response] = line.shift() as Waiting;
+      if (!response.req.socket.destroyed) admit(serve, response);
+    }
+  }
+
+  async function letConnectionsIn(): Promise<void> {
+    const until = performance.now() + ACCEPTING_MS;
+    isAccepting = true;
+    await endOfTurn();
+    for (let seen = 0; seen < connections && performance.now() < until; await endOfTurn())
+      seen = connections;
+    isAccepting = false;
+    admitWaiting();
   }
 
   return {
-    isBusy: () => serving >= BUSY_FROM,
+    isBusy: () => serving + line.length >= BUSY_FROM,
+    onConnection() {
+      connections++;
+      if (!isAccepting) void letConnectionsIn();
+    },
     guard: (listener) => (request, response) => {
       const serve = (): void => listener(request, response);
       // A busy server is healthy: taking it out would only load the others.
       if (request.url === '/health') return serve();
-      if (serving < SERVED_AT_ONCE) return admit(serve, response);
+      if (hasRoom()) return admit(serve, response);
       if (line.length === 0) lineFormedAt = performance.now();
       const isBurst = performance.now() - lineFormedAt < BURST.lastsMs;
-      if (line.length < (isBurst ? BURST.length : STANDING_LINE_LENGTH))
-        line.push([serve, response]);
-      else setTimeout(refuse, REFUSAL_PAUSE_MS, response);
+      const places = SERVED_AT_ONCE + (isBurst ? BURST.length : STANDING_LINE_LENGTH);
+      if (serving + line.length < places) line.push([serve, response]);
+      else turnAway(response);
     },
   };
 }
