@@ -3,7 +3,7 @@ import { existsSync } from 'node:fs';
 import { userInfo } from 'node:os';
 import { join } from 'node:path';
 import pg from 'pg';
-import { applyMigrations } from '../backend/src/database/migrations';
+import { applyMigrations } from '../backend/src/database/applyMigrations';
 
 const MIGRATIONS = join(import.meta.dirname, '../backend/migrations');
 const LINUX_SOCKET_DIRECTORY = '/var/run/postgresql';

@@ -1,5 +1,5 @@
 import { join } from 'node:path';
-import { applyMigrations } from './database/migrations';
+import { applyMigrations } from './database/applyMigrations';
 import { defaultToSystemUser } from './database/pool';
 import { databaseSettings, readSettings } from './lib/settings';
 

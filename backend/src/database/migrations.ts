@@ -1,23 +1,8 @@
-import { runner } from 'node-pg-migrate';
 import type { ClientBase, DatabaseError } from 'pg';
 
 export const LATEST_MIGRATION = '0009_ranked_search';
 
 const UNDEFINED_TABLE = '42P01';
-
-/** Applies the migrations in `directory` that the database lacks, and gives their names. */
-export async function applyMigrations(databaseUrl: string, directory: string): Promise<string[]> {
-  const applied = await runner({
-    databaseUrl,
-    dir: directory,
-    direction: 'up',
-    migrationsTable: 'migrations',
-    singleTransaction: true,
-    advisoryLockMode: 'wait',
-    log: () => {},
-  });
-  return applied.map((migration) => migration.name);
-}
 
 export class NotMigrated extends Error {
   constructor() {
