@@ -94,35 +94,45 @@ test.each([
   await fc.assert(agrees, { seed: 2, numRuns: 20, unbiased: true });
 });
 
+/** Searches as the server does, and counts the rows of rides and the pages of the index that it read. */
+async function readingFor(fit, query) {
+  const searcher = { ...(await world.woman()), blockedIds: [] };
+  const database = openDatabase(world.databaseUrl, logger, (error) => Promise.reject(error));
+  onTestFinished(database.close);
+  const text = `
+    SELECT (idx_tup_fetch + seq_tup_read)::int AS rows, pg_stat_get_xact_blocks_fetched('rides_ranked'::regclass)::int AS pages
+    FROM pg_stat_xact_user_tables WHERE relname = 'rides'`;
+  return database.transaction(async (run) => {
+    const found = await rideSearch(run).fitting(fit, query, searcher, world.now());
+    const [counts] = await run({ query: { text }, parameters: [] });
+    return { found: found.length, ...counts };
+  });
+}
+
 test.each([
   ['go to one place at one time', 0, 0],
   ['go to one place', 0, 30],
   ['go to pins of their own', 1000, 30],
-])(
-  'a search reads little more than its page of 3,000 rides that %s',
-  async (_name, meters, minutes) => {
-    const query = searchFor(AIRPORT);
-    await addCrowd(query, 3000, within(query.destination, meters), minutesOff(minutes));
-    const searcher = { ...(await world.woman()), blockedIds: [] };
-    const database = openDatabase(world.databaseUrl, logger, (error) => Promise.reject(error));
-    onTestFinished(database.close);
-    const text = `SELECT (idx_tup_fetch + seq_tup_read)::int AS count FROM pg_stat_xact_user_tables WHERE relname = 'rides'`;
-    const ridesRead = async (run) => (await run({ query: { text }, parameters: [] }))[0].count;
+])('a search reads few of 3,000 rides that %s', async (_name, meters, minutes) => {
+  const query = searchFor(AIRPORT);
+  await addCrowd(query, 3000, within(query.destination, meters), minutesOff(minutes));
+  for (const [fit, time, page] of [
+    ['match', query.time, 50],
+    ['near', query.time, 0],
+    ['near', world.clock.in(7 * HOUR), 20],
+  ]) {
+    const { found, rows } = await readingFor(fit, { ...query, time });
+    expect(found).toBe(page);
+    expect(rows).toBeLessThanOrEqual(4 * page);
+  }
+});
 
-    for (const [fit, time, found] of [
-      ['match', query.time, 50],
-      ['near', query.time, 0],
-      ['near', world.clock.in(7 * HOUR), 20],
-    ])
-      await database.transaction(async (run) => {
-        const before = await ridesRead(run);
-        expect(
-          await rideSearch(run).fitting(fit, { ...query, time }, searcher, world.now()),
-        ).toHaveLength(found);
-        expect((await ridesRead(run)) - before).toBeLessThanOrEqual(4 * found);
-      });
-  },
-);
+test('an index that grew ride by ride keeps those of other hours apart', async () => {
+  const query = searchFor(AIRPORT);
+  const anyHour = fc.nat(700).map((hours) => world.clock.in(hours * HOUR));
+  await addCrowd(query, 3000, within(query.destination, 1000), anyHour);
+  expect((await readingFor('match', query)).pages).toBeLessThan(15);
+});
 
 test('of a crowd who are looking, a new ride tells the nearest in time', async () => {
   const query = searchFor(AIRPORT);

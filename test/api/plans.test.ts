@@ -27,7 +27,7 @@ test.each(['never analysed', 'analysed while empty'])(
     );
     const readsAll = (node) =>
       node['Node Type'] === 'Seq Scan' ||
-      (node['Index Name'] === 'rides_search' && !node['Order By']) ||
+      (node['Index Name'] === 'rides_ranked' && !node['Order By']) ||
       (node['Index Name'] && !node['Index Cond']?.includes(`(${firstColumn[node['Index Name']]}`));
 
     const faults = [];

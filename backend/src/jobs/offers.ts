@@ -25,13 +25,13 @@ function tellLookers(context: Context, limit: number): Promise<number> {
 
 /** Tells the people who are looking of rides that have come to suit them. */
 export function startOfferJob(context: Context): Job {
-  let atOnce = MOST_AT_ONCE;
+  // A batch grows only while it is quick: one that outlasts the time limit would fail for good.
+  let atOnce = 1;
   return repeat('offers', EVERY_MS, context.logger, async () => {
     const [limit, startedAt] = [atOnce, performance.now()];
-    // A batch that is slow or fails is halved, or one too large for the time limit would fail for good.
     atOnce = Math.ceil(limit / 2);
     const taken = await tellLookers(context, limit);
-    if (performance.now() - startedAt < SLOW_MS) atOnce = Math.min(2 * limit, MOST_AT_ONCE);
+    if (performance.now() - startedAt < SLOW_MS) atOnce = Math.min(2 * taken + 1, MOST_AT_ONCE);
     return taken === limit;
   });
 }

@@ -20,7 +20,6 @@ import { blockedEitherWay } from './blocks';
 import { goesNear, inBox, timeBetween } from './geoSql';
 import { saveNoticesFrom, threadOf, toAddressedNotice } from './notices';
 import { RIDES_BY_ID, toRide } from './rideRows';
-import { isIndexedAt, leavesNearestTo } from './searchIndexSql';
 
 const ADD = sql(`
   INSERT INTO ride_offers (ride_id, before, leaver_id)
@@ -36,6 +35,22 @@ const TAKE = sql<{ ride_id: string; before: Opening | null }>(`
   )
   SELECT ride_id, before || jsonb_build_object('leaverId', leaver_id) AS before FROM taken ORDER BY id`);
 
+const TRIP_COLUMNS = `
+  id, depart_at, pickup_lat, pickup_lon, destination_lat, destination_lon,
+  ${timeBetween('depart_at', '$ride.departAt')} AS apart`;
+const IS_CLOSE = `dest_geohash = ANY ($cells) AND depart_at BETWEEN $earliest AND $latest AND ${inBox('pickup', '$pickupBox')}`;
+
+// Sorted first, so that people are looked up only until there are enough. OFFSET keeps that order.
+const TRIPS = `
+  SELECT user_id, seats, false AS is_ride, ${TRIP_COLUMNS} FROM alerts WHERE ${IS_CLOSE}
+  UNION ALL
+  SELECT creator_id, seats_taken, true, ${TRIP_COLUMNS} FROM rides WHERE ${IS_CLOSE} AND status = 'open'
+  ORDER BY apart, id OFFSET 0`;
+
+/** So many trips belong to at least as many people as are told at once. */
+const ENOUGH_TRIPS = LIMITS.lookersToldAtOnce * (LIMITS.alertsPerUser + LIMITS.waitingRidesPerUser);
+
+const IS_ALONE = `(SELECT count(*) FILTER (WHERE state = 'joined') FROM memberships WHERE ride_id = t.id) = 1`;
 const IS_WOMAN = `(SELECT gender = 'female' FROM users WHERE id = t.user_id)`;
 
 /** Whether a ride or an `Opening`, with these free seats and people, is of use to the trip `t`. */
@@ -53,35 +68,6 @@ const HAS_HEARD_ENOUGH = `(
   FROM notices WHERE mail_thread = ${threadOf('t.user_id', '$mail.thread::text')}
 )`;
 
-const TRIP_COLUMNS = `
-  id, depart_at, pickup_lat, pickup_lon, destination_lat, destination_lon,
-  ${timeBetween('depart_at', '$ride.departAt')} AS apart`;
-
-// Sorted first, so that people are looked up only until there are enough. OFFSET keeps that order.
-const CLOSE_ALERTS = `
-  SELECT user_id, seats, ${TRIP_COLUMNS} FROM alerts
-  WHERE dest_geohash = ANY ($cells) AND depart_at BETWEEN $region.earliest AND $region.latest
-    AND ${inBox('pickup', '$pickupBox')}
-  ORDER BY apart, id OFFSET 0`;
-
-const CLOSE_LONE_RIDES = `
-  SELECT creator_id AS user_id, seats_taken AS seats, ${TRIP_COLUMNS} FROM rides r
-  WHERE ${isIndexedAt(`'open'`, '$region', '$pickupBox')}
-    AND (SELECT count(*) FILTER (WHERE state = 'joined') FROM memberships WHERE ride_id = r.id) = 1`;
-
-/** So many trips belong to at least as many people as are told at once. */
-const ENOUGH_TRIPS =
-  LIMITS.lookersToldAtOnce * Math.max(LIMITS.alertsPerUser, LIMITS.waitingRidesPerUser);
-
-function firstToTell(trips: string, order: string): string {
-  return `(
-    SELECT user_id, id, apart FROM (${trips}) t
-    WHERE t.user_id <> ALL ($insiders) AND ${suits('$ride', '$seats', 'ANY ($people)')}
-      AND ${suits('$before', '$before.freeSeats', '$before.leaverId')} IS NOT TRUE AND NOT ${HAS_HEARD_ENOUGH}
-    ORDER BY ${order} FETCH FIRST ${ENOUGH_TRIPS} ROWS WITH TIES
-  )`;
-}
-
 // core's lookersToTell.
 const TELL_LOOKERS = saveNoticesFrom(`(
   SELECT user_id AS "recipientId", id AS "tripId", $ride.id::uuid AS "rideId", $text.aboutId::uuid AS "aboutId",
@@ -89,9 +75,13 @@ const TELL_LOOKERS = saveNoticesFrom(`(
     $mail.thread AS thread, $mail.rank::int AS rank, $mail.gap::int AS gap
   FROM (
     SELECT DISTINCT ON (user_id) * FROM (
-      ${firstToTell(CLOSE_ALERTS, 'apart, id')}
-      UNION ALL ${firstToTell(CLOSE_LONE_RIDES, leavesNearestTo('$ride.departAt'))}
-    ) trips
+      SELECT user_id, id, apart FROM (${TRIPS}) t
+      WHERE t.user_id <> ALL ($insiders) AND (NOT is_ride OR ${IS_ALONE})
+        AND ${suits('$ride', '$seats', 'ANY ($people)')}
+        AND ${suits('$before', '$before.freeSeats', '$before.leaverId')} IS NOT TRUE
+        AND NOT ${HAS_HEARD_ENOUGH}
+      ORDER BY apart, id LIMIT ${ENOUGH_TRIPS}
+    ) suited
     ORDER BY user_id, apart, id
   ) nearest_trips
   ORDER BY apart, id LIMIT ${LIMITS.lookersToldAtOnce}
@@ -108,11 +98,8 @@ function lookerValues({ ride, before }: Offer, text: NoticeText, now: number): o
     text,
     mail: mailRuleOf(text),
     now: isoAt(now),
-    region: {
-      earliest: isoAt(Math.max(departure - leeway, now + 1)),
-      latest: isoAt(departure + leeway),
-      ...boxFor(ride.destination, NEAR.destinationMeters),
-    },
+    earliest: isoAt(Math.max(departure - leeway, now + 1)),
+    latest: isoAt(departure + leeway),
     cells: cellsIn(boxAround(ride.destination, NEAR.destinationMeters), DESTINATION_PRECISION),
     insiders: [...peopleIdsOf(ride), ...leavers, ...removed.map(({ userId }) => userId)],
     seats: freeSeats(ride),

@@ -5,7 +5,7 @@ import type { RideQueries } from '../store';
 import { metersBetween, timeBetween } from './geoSql';
 import { IS_WELCOME } from './rideLists';
 import { RIDE_COLUMNS, toRide, type RideRow } from './rideRows';
-import { endsNearestTo, isIndexedAt, leavesNearestTo } from './searchIndexSql';
+import { endsNearestTo, isIndexedAt, leavesNearestTo } from './rankedSql';
 
 const METERS = metersBetween('$query.destination', 'r.destination');
 const APART = timeBetween('r.depart_at', '$query.time');
