@@ -25,9 +25,9 @@ CREATE FUNCTION map_point(lat float8, lon float8) RETURNS point IMMUTABLE
 CREATE FUNCTION id_point(id uuid) RETURNS point IMMUTABLE
   RETURN number_point(('x' || left(id::text, 8))::bit(32)::bigint);
 
--- Its condition on seats also keeps it from statements that are written for rides_search.
+-- IS TRUE keeps it from statements that are written for rides_search.
 CREATE INDEX rides_ranked ON rides USING gist (
   hour_point(status, depart_at),
   map_point(destination_lat, destination_lon), time_point(depart_at), id_point(id),
   degree_point(destination_lat, destination_lon), degree_point(pickup_lat, pickup_lon)
-) WHERE status IN ('open', 'driver_assigned') AND seats_taken < car_size - needs_driver::int;
+) WHERE (status IN ('open', 'driver_assigned')) IS TRUE;

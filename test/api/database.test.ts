@@ -100,6 +100,13 @@ test('a join waits for its person before it locks the ride, and then counts thei
   expect(await joining).toBe('429 rate_limited');
 });
 
+test('no index depends on what every join changes, so a ride is updated in place', async () => {
+  const affected = `SELECT indexname FROM pg_indexes WHERE tablename = 'rides' AND indexdef ~ $1`;
+  expect(
+    await runSql(world.databaseUrl, affected, ['seats_taken|others_ever_joined|updated_at']),
+  ).toEqual([]);
+});
+
 test('a transaction whose work throws leaves nothing behind', async () => {
   const person = await world.woman();
   const failing = world.store.transaction(async (tx) => {

@@ -6,10 +6,10 @@ function liesIn(end: string, box: string): string {
     <@ box(degree_point(${box}.south, ${box}.west), degree_point(${box}.north, ${box}.east))`;
 }
 
-/** It has a free seat and this status, lies in a `Region`, and starts in a `Box`. */
+/** It has this status, lies in a `Region`, and starts in a `Box`. */
 export function isIndexedAt(status: string, region: string, pickupBox: string): string {
   const [earliest, latest] = [`${region}.earliest`, `${region}.latest`];
-  return `r.status IN ('open', 'driver_assigned') AND r.seats_taken < r.car_size - r.needs_driver::int
+  return `(r.status IN ('open', 'driver_assigned')) IS TRUE
     AND hour_point(r.status, r.depart_at) <@ box(hour_point(${status}, ${earliest}), hour_point(${status}, ${latest}))
     AND time_point(r.depart_at) <@ box(time_point(${earliest}), time_point(${latest}))
     AND ${liesIn('destination', region)} AND ${liesIn('pickup', pickupBox)}`;
