@@ -1,12 +1,14 @@
 import { cp, mkdtemp, readdir, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { HOUR, isoAt } from '@seatfolk/core';
 import { beforeAll, expect, test } from 'vitest';
 import { applyMigrations } from '../../backend/src/database/applyMigrations';
 import { LATEST_MIGRATION } from '../../backend/src/database/migrations';
 import { createThrowawayDatabase } from '../../dev/database';
 import { startStack, type Stack } from '../../dev/stack';
 import { at, replies } from '../stored-by-1.0/replies.json';
+import { idsOf } from '../support/lists';
 import { expectEveryRideSound, runSql } from '../support/sql';
 
 // Version 1.0.0 wrote the rows in stored-by-1.0, and gave the replies beside them.
@@ -49,6 +51,17 @@ test('everyone is still signed in, and reads all that they read before', async (
   for (const { token, path, body } of replies)
     expect(await stack.call(token, 'GET', path), path).toMatchObject(body);
   await expectEveryRideSound(databaseUrl);
+});
+
+test('a ride that was open is found by a search, and as a near ride', async () => {
+  const { ride } = createdRide(({ pickup }) => pickup.label.includes('\ufe0d'));
+  const { pickup, destination } = ride;
+  const ends = `pickupLat=${pickup.lat}&pickupLon=${pickup.lon}&destLat=${destination.lat}&destLon=${destination.lon}`;
+  const anHourLater = isoAt(Date.parse(ride.departAt) + HOUR);
+  for (const path of [`search?time=${ride.departAt}`, `nearby?time=${anHourLater}`]) {
+    const { rides } = await stack.call(replies[0].token, 'GET', `/rides/${path}&${ends}&seats=1`);
+    expect(idsOf(rides)).toContain(ride.id);
+  }
 });
 
 test('those on a girls-only ride are confirmed, and it has no zone or fare', async () => {

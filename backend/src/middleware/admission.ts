@@ -33,7 +33,7 @@ export function createAdmission(): Admission {
   const line: Waiting[] = [];
   let lineFormedAt = 0;
   let serving = 0;
-  let connections = 0;
+  let hasJustAccepted = false;
   let isAccepting = false;
   const hasRoom = (): boolean => serving < SERVED_AT_ONCE && !isAccepting;
 
@@ -61,8 +61,10 @@ export function createAdmission(): Admission {
     const until = performance.now() + ACCEPTING_MS;
     isAccepting = true;
     await endOfTurn();
-    for (let seen = 0; seen < connections && performance.now() < until; await endOfTurn())
-      seen = connections;
+    while (hasJustAccepted && performance.now() < until) {
+      hasJustAccepted = false;
+      await endOfTurn();
+    }
     isAccepting = false;
     admitWaiting();
   }
@@ -70,7 +72,7 @@ export function createAdmission(): Admission {
   return {
     isBusy: () => serving + line.length >= BUSY_FROM,
     onConnection() {
-      connections++;
+      hasJustAccepted = true;
       if (!isAccepting) void letConnectionsIn();
     },
     guard: (listener) => (request, response) => {

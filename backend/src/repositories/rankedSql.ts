@@ -15,7 +15,7 @@ export function isIndexedAt(status: string, region: string, pickupBox: string): 
     AND ${liesIn('destination', region)} AND ${liesIn('pickup', pickupBox)}`;
 }
 
-/** By distance on a map, which is true to within centimetres. */
+/** By distance on a map, which is true to within a metre. */
 export function endsNearestTo(point: string): string {
   return `map_point(r.destination_lat, r.destination_lon) <-> map_point(${point}.lat, ${point}.lon)`;
 }

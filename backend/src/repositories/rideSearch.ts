@@ -3,9 +3,9 @@ import { sql, type Run, type Statement } from '../database/statement';
 import { boxFor, regionsOf } from '../lib/regions';
 import type { RideQueries } from '../store';
 import { metersBetween, timeBetween } from './geoSql';
+import { endsNearestTo, isIndexedAt, leavesNearestTo } from './rankedSql';
 import { IS_WELCOME } from './rideLists';
 import { RIDE_COLUMNS, toRide, type RideRow } from './rideRows';
-import { endsNearestTo, isIndexedAt, leavesNearestTo } from './rankedSql';
 
 const METERS = metersBetween('$query.destination', 'r.destination');
 const APART = timeBetween('r.depart_at', '$query.time');

@@ -29,6 +29,7 @@ const STATE = `
   $ride.creatorId, $ride.status, $ride.seatsTaken, $ride.othersEverJoined, $ride.remindersPassed,
   $ride.driver.userId, $ride.driver.confirmed IS NOT FALSE, $servedVehicle, $ride.updatedAt, $ride.endedAt`;
 
+// core's Boarding.
 const BOARDING = `
   revealed AS (
     INSERT INTO contact_reveals (user_id, revealed_at)
@@ -59,6 +60,7 @@ function updateOf(columns: string, values: string): Statement<object> {
       left_at = CASE WHEN excluded.state <> 'joined' THEN coalesce(m.left_at, excluded.left_at) END`);
 }
 
+// Most changes leave the plan alone, and need not send it.
 const UPDATE_STATE = updateOf(STATE_COLUMNS, STATE);
 const UPDATE_WHOLE = updateOf(`${PLAN_COLUMNS}, ${STATE_COLUMNS}`, `${PLAN}, ${STATE}`);
 

@@ -38,7 +38,7 @@ function transact(
     ]);
     const actor = asActor(user, asker.blockedIds);
     const now = clock();
-    const before = existing(rides.find((ride) => ride?.id === rideId));
+    const before = existing(rides.find(({ id }) => id === rideId));
     const after = applyAction(before, actor, action, now, commitments);
     const reply = viewAfterActing(after, actor, now);
     if (after === before) return reply;
@@ -50,7 +50,7 @@ function transact(
       });
     }
     if (ownId) {
-      const own = rides.find((ride) => ride?.id === ownId) ?? null;
+      const own = rides.find(({ id }) => id === ownId) ?? null;
       announcer.save({ before: own, after: giveUp(own, actor, now), actorId: actor.id });
     }
     announcer.save({ before, after, actorId: actor.id });
