@@ -162,6 +162,15 @@ test('of a crowd who are looking, a new ride tells the nearest in time', async (
   expect(idsOf(told).sort()).toEqual(nearest.sort());
 });
 
+test('offers of rides that have been erased hold up no others', async () => {
+  await runSql(
+    world.databaseUrl,
+    'INSERT INTO ride_offers (ride_id) SELECT gen_random_uuid() FROM generate_series(1, 200)',
+  );
+  await world.runJobs();
+  expect(await runSql(world.databaseUrl, 'TABLE ride_offers')).toEqual([]);
+});
+
 test('offers that are too many to be told at once are told in smaller batches', async () => {
   const ride = await (await world.woman()).newRide();
   await runSql(

@@ -12,7 +12,7 @@ function tellLookers(context: Context, limit: number): Promise<number> {
   return announced(context, async (tx, announcer) => {
     const offers = await tx.offers.take(limit);
     const now = context.clock();
-    for (const offer of offers) {
+    for (const offer of offers.filter((taken) => taken !== null)) {
       const { ride } = offer;
       if (!isWaiting(ride.status) || Date.parse(ride.departAt) <= now) continue;
       announcer.passOn(

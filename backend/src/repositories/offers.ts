@@ -116,9 +116,9 @@ export function offerWrites(run: Run): OfferWrites {
       const taken = await run(TAKE, { limit });
       if (taken.length === 0) return [];
       const rides = (await run(RIDES_BY_ID, { ids: taken.map((row) => row.ride_id) })).map(toRide);
-      return taken.flatMap((row) => {
+      return taken.map((row) => {
         const ride = rides.find(({ id }) => id === row.ride_id);
-        return ride ? { ride, before: row.before } : [];
+        return ride ? { ride, before: row.before } : null;
       });
     },
 

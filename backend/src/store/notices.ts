@@ -35,8 +35,11 @@ export interface MailQueries {
 
 export interface OfferWrites {
   add(offer: Offer): void;
-  /** The oldest ones, with their rides as they are now. None while another server holds some. */
-  take(limit: number): Promise<Offer[]>;
+  /**
+   * The oldest ones, with their rides as they are now, or null where the ride has been erased. None
+   * while another server holds some.
+   */
+  take(limit: number): Promise<(Offer | null)[]>;
   /** Saves the notice for each of `lookersToTell`. */
   tellLookers(offer: Offer, text: NoticeText, now: number): Promise<AddressedNotice[]>;
 }
