@@ -1,5 +1,6 @@
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { createLogger } from '../../backend/src/lib/logger';
+import { DAY } from '../fakes/clock';
 import { ok, outcomeOf } from '../support/http';
 import { inTurn } from '../support/lists';
 import { seatsOf } from '../support/person';
@@ -105,6 +106,39 @@ test('no index depends on what every join changes, so a ride is updated in place
   expect(
     await runSql(world.databaseUrl, affected, ['seats_taken|others_ever_joined|updated_at']),
   ).toEqual([]);
+});
+
+async function rideTogetherLongAgo(pair) {
+  for (const [creator, joiner] of [pair, pair.toReversed()]) {
+    const ride = await creator.newRide();
+    await ok(joiner.join(ride));
+    await ok(creator.cancel(ride));
+  }
+  world.clock.advance(2 * DAY);
+}
+
+test.each([
+  ['notices', rideTogetherLongAgo],
+  ['blocks', ([one, other]) => ok(one.block(other))],
+])('two who share %s delete their accounts at once, with no deadlock', async (table, meet) => {
+  const pair = [await world.woman(), await world.woman()];
+  await meet(pair);
+  // Each deletion dawdles among its cascades. A sequence counts even the tries that roll back.
+  await runSql(
+    world.databaseUrl,
+    `CREATE SCHEMA probe; CREATE SEQUENCE probe.tries;
+     CREATE FUNCTION probe.dawdle() RETURNS trigger LANGUAGE plpgsql AS $$ BEGIN
+       IF TG_TABLE_NAME = 'users' THEN PERFORM nextval('probe.tries'); ELSE PERFORM pg_sleep(0.1); END IF;
+       RETURN OLD;
+     END $$;
+     CREATE TRIGGER dawdle BEFORE DELETE ON users EXECUTE FUNCTION probe.dawdle();
+     CREATE TRIGGER dawdle BEFORE DELETE ON ${table} FOR EACH ROW EXECUTE FUNCTION probe.dawdle()`,
+  );
+  onTestFinished(async () => void (await runSql(world.databaseUrl, 'DROP SCHEMA probe CASCADE')));
+  await Promise.all(pair.map((person) => ok(person.deleteAccount())));
+  expect(await runSql(world.databaseUrl, 'SELECT last_value::int FROM probe.tries')).toEqual([
+    { last_value: 2 },
+  ]);
 });
 
 test('a transaction whose work throws leaves nothing behind', async () => {

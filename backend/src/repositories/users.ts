@@ -85,6 +85,16 @@ const SAVE_PROFILE = sql(`
     = ($name, $phone, $whatsapp, $gender, $role, $vehicle, $pushEnabled)
   WHERE id = $userId`);
 
+// The cascades take a person's own rows first, so two who name each other would deadlock.
+const LOCK_NOTICES = sql(`
+  SELECT FROM notices WHERE ctid = ANY (ARRAY(
+    SELECT ctid FROM notices WHERE user_id = $id UNION ALL SELECT ctid FROM notices WHERE about_id = $id
+  ))
+  ORDER BY id FOR UPDATE`);
+const LOCK_BLOCKS = sql(`
+  SELECT FROM blocks WHERE user_id = ANY (${blockedEitherWay('$id')} || $id) AND $id IN (user_id, other_id)
+  ORDER BY user_id, other_id, is_blocker FOR UPDATE`);
+
 const DELETE = sql(`
   WITH codes AS (DELETE FROM sign_in_codes WHERE email = $email) DELETE FROM users WHERE id = $id`);
 
@@ -93,6 +103,8 @@ export function userWrites(run: Run): UserWrites {
     lock: async (userId) => (await run(LOCK, { userId })).map(toUser)[0] ?? null,
     commitmentsOf: async (userId) => (await run(COMMITMENTS, { userId }))[0] as Commitments,
     saveProfile: (userId, profile) => void run(SAVE_PROFILE, { userId, ...profile }),
-    delete: (user) => void run(DELETE, user),
+    delete(user) {
+      for (const statement of [LOCK_NOTICES, LOCK_BLOCKS, DELETE]) void run(statement, user);
+    },
   };
 }
