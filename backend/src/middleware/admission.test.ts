@@ -47,9 +47,23 @@ test('a line that does not clear refuses newcomers, but not the health check, un
   });
 
   finishAll();
+  vi.advanceTimersByTime(1000 * refused[0].headers['Retry-After']);
   arrive(500);
   finishAll();
   expect(served).toHaveLength(1501);
+});
+
+test('a flood is not taken for a new burst when the line clears for a moment', () => {
+  arrive(1000);
+  vi.advanceTimersByTime(1500);
+  arrive(1);
+  for (let wave = 1; wave <= 10; wave++) {
+    finishAll();
+    vi.advanceTimersByTime(100);
+    arrive(500);
+    finishAll();
+    expect(served).toHaveLength(1000 + wave * (128 + 32));
+  }
 });
 
 test('requests that stall give up their places, and those whose clients left are never served', () => {

@@ -10,6 +10,8 @@ const PLACE_HELD_MS = 500;
 /** A long line is a burst, and is served, unless it has not cleared by then. */
 const BURST = { length: 2000, lastsMs: 1500 };
 const STANDING_LINE_LENGTH = 32;
+/** A flood comes in waves, and the line can clear between them. It is over after this long with no refusal. */
+const CALM_MS = 500;
 
 /** The longest that work is put off for new connections at a stretch. */
 const ACCEPTING_MS = 200;
@@ -32,6 +34,7 @@ export function createAdmission(): Admission {
   const turnAway = createTurningAway();
   const line: Waiting[] = [];
   let lineFormedAt = 0;
+  let floodedUntil = 0;
   let serving = 0;
   let hasJustAccepted = false;
   let isAccepting = false;
@@ -80,11 +83,13 @@ export function createAdmission(): Admission {
       // A busy server is healthy: taking it out would only load the others.
       if (request.url === '/health') return serve();
       if (hasRoom()) return admit(serve, response);
-      if (line.length === 0) lineFormedAt = performance.now();
-      const isBurst = performance.now() - lineFormedAt < BURST.lastsMs;
+      const now = performance.now();
+      if (line.length === 0 && now >= floodedUntil) lineFormedAt = now;
+      const isBurst = now - lineFormedAt < BURST.lastsMs;
       const places = SERVED_AT_ONCE + (isBurst ? BURST.length : STANDING_LINE_LENGTH);
-      if (serving + line.length < places) line.push([serve, response]);
-      else turnAway(response);
+      if (serving + line.length < places) return void line.push([serve, response]);
+      floodedUntil = now + CALM_MS;
+      turnAway(response);
     },
   };
 }
