@@ -17,8 +17,8 @@ beforeEach(() => {
 });
 
 test('refusals take under a tenth of the time, and go out in order', () => {
-  turnAway(25);
-  for (const count of [9, 18, 25]) {
+  turnAway(16);
+  for (const count of [6, 12, 16]) {
     vi.advanceTimersByTime(100);
     expect(refused).toEqual([...Array(count).keys()]);
   }

@@ -1,7 +1,7 @@
 import type { ServerResponse } from 'node:http';
 import { refusal, REFUSAL_STATUS } from '@seatfolk/core';
 
-const PACE = { everyMs: 100, forMs: 9 };
+const PACE = { everyMs: 100, forMs: 6 };
 const MOST_WAITING = 10_000;
 
 const BUSY = JSON.stringify(
